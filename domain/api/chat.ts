@@ -1,0 +1,3 @@
+export const CHAT_REFUSALS = [] as const;
+
+export const chatActions = {};

@@ -1,0 +1,44 @@
+/** What staff do to bookings. */
+import * as z from 'zod';
+import {centavosSchema, idSchema} from '../model/basics';
+import type {ProCard} from '../model/provider';
+import {action} from './action';
+import {reasonSchema} from './bookings';
+
+/** Why matching passes a pro over. */
+export type Obstacle =
+  | 'unverified'
+  | 'otherCategory'
+  | 'healthLapsed'
+  | 'clash'
+  | 'gender'
+  | 'blocked'
+  | 'withdrew'
+  | 'notAskedFor'
+  | 'switchedOff'
+  | 'offHours'
+  | 'tooFar';
+
+export interface Candidate extends Omit<ProCard, 'photo'> {
+  distanceKm: number | null;
+  obstacles: Obstacle[];
+  /** Staff may override the toggle, hours and travel distance, and nothing else. */
+  assignable: boolean;
+}
+
+const booking = z.object({bookingId: idSchema});
+/** `payout` is what the pro earns for this job in all. */
+const settlement = booking.extend({reason: reasonSchema, payout: centavosSchema});
+
+export const dispatchActions = {
+  candidates: action(['staff'], booking).returns<Candidate[]>(),
+  assign: action(['staff'], booking.extend({providerId: idSchema})),
+  cancelBooking: action(['staff'], settlement),
+  completeBooking: action(['staff'], settlement),
+  refund: action(
+    ['staff'],
+    settlement.extend({requestId: idSchema, paymentId: idSchema, amount: centavosSchema.min(1)}),
+  ),
+  /** Tries a booking's failed refunds and captures again. */
+  retryMoney: action(['staff'], booking),
+};

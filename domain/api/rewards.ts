@@ -1,0 +1,3 @@
+export const REWARD_REFUSALS = [] as const;
+
+export const rewardActions = {};

@@ -1,0 +1,3 @@
+export const STAFF_REFUSALS = [] as const;
+
+export const staffActions = {};
