@@ -1,0 +1,18 @@
+const {existsSync, readFileSync} = require('node:fs');
+const {join} = require('node:path');
+const {parseEnv} = require('node:util');
+
+const file = join(__dirname, '.env');
+
+/** The root `.env` under the process's own variables. Vite, Metro, Gradle and CocoaPods all ask here. */
+function readEnv(prefix) {
+  const all = {...(existsSync(file) ? parseEnv(readFileSync(file, 'utf8')) : {}), ...process.env};
+  return Object.fromEntries(
+    Object.entries(all).filter(([name, value]) => name.startsWith(prefix) && value),
+  );
+}
+
+/** Built into the app, where anyone can read them. */
+exports.appEnv = () => readEnv('GINHAWA_APP_');
+/** Only for signing a store build. */
+exports.signingEnv = () => readEnv('GINHAWA_SIGNING_');

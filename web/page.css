@@ -1,0 +1,55 @@
+@font-face {
+  font-family: PlusJakartaSans-Medium;
+  src: url('./fonts/PlusJakartaSans-Medium.woff2') format('woff2');
+  font-display: swap;
+}
+
+@font-face {
+  font-family: PlusJakartaSans-SemiBold;
+  src: url('./fonts/PlusJakartaSans-SemiBold.woff2') format('woff2');
+  font-display: swap;
+}
+
+@font-face {
+  font-family: PlusJakartaSans-Bold;
+  src: url('./fonts/PlusJakartaSans-Bold.woff2') format('woff2');
+  font-display: swap;
+}
+
+html {
+  --page: #f5f7fa;
+  --focus: #2b6cb0;
+  color-scheme: light dark;
+  background: var(--page);
+  font-synthesis: none;
+  -webkit-font-smoothing: antialiased;
+}
+
+@media (prefers-color-scheme: dark) {
+  html {
+    --page: #0b1220;
+    --focus: #7cc0f2;
+  }
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+/* Screens scroll inside themselves, as they do on a phone. */
+body {
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+body :focus-visible {
+  outline: 2px solid var(--focus);
+  outline-offset: 2px;
+}
