@@ -1,0 +1,40 @@
+import {booleanPointInPolygon} from '@turf/boolean-point-in-polygon';
+import type {MultiPolygon} from 'geojson';
+import {metresToBorder} from './geo/border';
+import {AREA_SHAPE, CITY_SHAPES} from './geo/outline';
+import type {Point} from './model/address';
+import {EDGE_METRES} from './policy';
+
+/** The city lines are rougher than the outline, so the true city can be drawn this far away. */
+const NEARBY_CITY_METRES = 1500;
+
+export interface PinLocation {
+  /** The outline is too rough to judge a pin at its `edge`, so there the customer names the city. */
+  zone: 'inside' | 'edge' | 'outside';
+  /** A suggestion for the customer to confirm. A pin beyond the line has none. */
+  city?: string;
+}
+
+const holds = (shape: MultiPolygon, {lat, lng}: Point) => booleanPointInPolygon([lng, lat], shape);
+
+/** The Metro Manila cities that a pin could be in, nearest first. */
+export const citiesNear = (point: Point): string[] =>
+  CITY_SHAPES.map(({name, shape}) => ({
+    name,
+    metres: holds(shape, point) ? 0 : metresToBorder(point, shape),
+  }))
+    .filter(({metres}) => metres <= NEARBY_CITY_METRES)
+    .sort((a, b) => a.metres - b.metres)
+    .map(({name}) => name);
+
+export function locatePin(point: Point): PinLocation {
+  const atEdge = metresToBorder(point, AREA_SHAPE) <= EDGE_METRES;
+  if (!holds(AREA_SHAPE, point)) return {zone: atEdge ? 'edge' : 'outside'};
+  return {zone: atEdge ? 'edge' : 'inside', city: citiesNear(point)[0]};
+}
+
+/** The pin decides, except at the edge, where the city that the customer named does. */
+export function isServed(address: Point & {city: string}): boolean {
+  const {zone} = locatePin(address);
+  return zone === 'edge' ? citiesNear(address).includes(address.city) : zone === 'inside';
+}
