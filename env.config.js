@@ -14,5 +14,9 @@ function readEnv(prefix) {
 
 /** Built into the app, where anyone can read them. */
 exports.appEnv = () => readEnv('GINHAWA_APP_');
-/** Only for signing a store build. */
-exports.signingEnv = () => readEnv('GINHAWA_SIGNING_');
+
+/** For the native projects, which also sign the app and claim the web address's links. */
+exports.nativeEnv = () => {
+  const env = readEnv('GINHAWA_');
+  return {...env, linkHost: env.GINHAWA_APP_WEB_URL && new URL(env.GINHAWA_APP_WEB_URL).hostname};
+};

@@ -1,4 +1,4 @@
-import type {Breadcrumb, ErrorEvent} from '@sentry/browser';
+import type {ErrorEvent} from '@sentry/browser';
 
 /** What people typed reaches an error's text in quotes, as JSON or in a link. */
 const PERSONAL: [RegExp, string][] = [
@@ -17,22 +17,13 @@ const scrubText = (text: string | undefined) =>
     ? '[data]'
     : PERSONAL.reduce((rest, [pattern, mark]) => rest?.replace(pattern, mark), text);
 
-/** A breadcrumb's message and data hold console lines, addresses and the labels that were touched. */
-const scrubBreadcrumb = ({type, category, level, timestamp}: Breadcrumb): Breadcrumb => ({
-  type,
-  category,
-  level,
-  timestamp,
-});
-
 function scrubEvent(event: ErrorEvent): ErrorEvent {
-  const {user, request, extra, logentry, transaction, server_name, ...kept} = event;
+  const {user, breadcrumbs, request, extra, logentry, transaction, server_name, ...kept} = event;
   const {app, os, device: {name, ...device} = {}} = event.contexts ?? {};
   return {
     ...kept,
     contexts: {app, os, device},
     message: scrubText(event.message),
-    breadcrumbs: event.breadcrumbs?.map(scrubBreadcrumb),
     exception: event.exception && {
       values: event.exception.values?.map(error => ({...error, value: scrubText(error.value)})),
     },
@@ -43,6 +34,7 @@ function scrubEvent(event: ErrorEvent): ErrorEvent {
 export const crashReportOptions = (dsn: string) => ({
   dsn,
   sendDefaultPii: false,
-  beforeBreadcrumb: scrubBreadcrumb,
+  // Breadcrumbs hold console lines, links and touched labels, and a native crash skips beforeSend.
+  maxBreadcrumbs: 0,
   beforeSend: scrubEvent,
 });

@@ -1,3 +1,4 @@
+// `npm run fonts` remakes web/fonts from the fonts that phones ship.
 import {readdir, readFile, writeFile} from 'node:fs/promises';
 import subsetFont from 'subset-font';
 
@@ -9,7 +10,7 @@ const KEPT: [first: number, last: number][] = [
   [0x2100, 0x22ff], // letterlike signs, arrows and arithmetic
 ];
 
-export async function makeWebFonts(): Promise<void> {
+async function makeWebFonts(): Promise<void> {
   const characters = KEPT.flatMap(([first, last]) =>
     Array.from({length: last - first + 1}, (_, offset) => String.fromCodePoint(first + offset)),
   ).join('');
@@ -20,3 +21,5 @@ export async function makeWebFonts(): Promise<void> {
     await writeFile(`web/fonts/${file.replace('.ttf', '.woff2')}`, subset);
   }
 }
+
+void makeWebFonts();
