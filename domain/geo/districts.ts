@@ -25,17 +25,16 @@ const city = (own: Row, ...districts: Row[]) => ({
 
 const CITIES = [
   city(
-    ['Caloocan', 14.6507, 120.983, 'Kalookan'],
+    ['Caloocan', 14.6507, 120.983, 'Kalookan', 'Cal City'],
     ['Monumento', 14.6571, 120.984],
     ['Grace Park', 14.646, 120.987],
     ['Camarin', 14.756, 121.045],
     ['Bagong Silang', 14.773, 121.045],
   ),
   city(
-    ['Las Piñas', 14.4497, 120.9926],
+    ['Las Piñas', 14.4497, 120.9926, 'LP', 'LPC'],
     ['BF Resort', 14.436, 120.989, 'BFRV'],
     ['Almanza', 14.431, 121.012, 'Southmall', 'Pilar Village'],
-    ['Pamplona', 14.455, 120.976],
   ),
   city(
     ['Makati', 14.5547, 121.0244, 'Mkt', 'Mkti'],
@@ -101,7 +100,7 @@ const CITIES = [
     ['Quezon City', 14.656, 121.0493, 'QC', 'Kyusi', 'Lungsod Quezon'],
     ['Cubao', 14.6207, 121.0534, 'Araneta City', 'Araneta Center'],
     ['Diliman', 14.6545, 121.064],
-    ['Eastwood', 14.6098, 121.079, 'Libis'],
+    ['Eastwood', 14.6098, 121.079],
     ['Loyola Heights', 14.639, 121.075, 'Ateneo de Manila'],
     ['Timog', 14.635, 121.035, 'Tomas Morato', 'Scout Area'],
     ['New Manila', 14.618, 121.034],
@@ -128,12 +127,12 @@ const CITIES = [
       'Serendra',
       'Uptown Bonifacio',
     ],
-    ['McKinley Hill', 14.533, 121.052, 'McKinley West', 'Venice Grand Canal'],
+    ['McKinley Hill', 14.533, 121.052, 'McKinley', 'Venice Grand Canal'],
     ['Arca South', 14.506, 121.045, 'FTI'],
     ['Bicutan', 14.491, 121.053],
   ),
   city(
-    ['Valenzuela', 14.7011, 120.983],
+    ['Valenzuela', 14.7011, 120.983, 'Val City'],
     ['Karuhatan', 14.688, 120.975],
     ['Malinta', 14.693, 120.964],
   ),
