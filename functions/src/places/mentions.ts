@@ -38,13 +38,19 @@ const has = (span: Span | undefined, ...kinds: PlaceName['kind'][]) =>
 const canBeIn = (town: string, span?: Span) =>
   !!span?.meanings.some(({towns}) => towns.includes(town));
 
-/** The words on either side of a span, nearest first, as far as the commas. */
-function surroundings(words: Word[], {start, end}: Span) {
+/** What is on either side of a span: the words as far as the commas, and any adjoining names. */
+function settingOf({start, end}: Span, words: Word[], spans: Span[]) {
   const opening = words.slice(0, start).findLastIndex(({then}) => then === 'break') + 1;
-  const closing = words.findIndex(({then}, at) => at >= end - 1 && then === 'break') + 1;
-  const texts = (from: number, to: number) => words.slice(from, to).map(({text}) => text);
-  return {before: texts(opening, start).reverse(), after: texts(end, closing)};
+  const before = words.slice(opening, start).map(({text}) => text);
+  return {
+    before,
+    previous: before.at(-1) ?? '',
+    next: words[end - 1]?.then === 'break' ? '' : (words[end]?.text ?? ''),
+    leader: spans.find(other => other.end === start),
+    follower: spans.find(other => other.start === end),
+  };
 }
+type Setting = ReturnType<typeof settingOf>;
 
 /** "Pasay Road", "Alabang-Zapote Road" and "Manila East Road" are not in the towns they name. */
 function namesStreet(words: Word[], {end}: Span): boolean {
@@ -63,41 +69,39 @@ function namesPerson(words: Word[], span: Span): boolean {
   return introduced && span.end - span.start === 1 && !has(span, 'city', 'district');
 }
 
+/** House, unit and phone numbers have four digits too. */
+function isZipCode(span: Span, {previous, next, follower}: Setting, wordCount: number): boolean {
+  const beforeItsTown = span.meanings.some(({towns}) =>
+    towns.some(town => canBeIn(town, follower)),
+  );
+  const closes = (!next || next === 'philippines') && (span.start > 0 || wordCount === 1);
+  return (beforeItsTown || closes) && !OPENS_NUMBER.test(previous);
+}
+
+/** "1234 Dapitan, Sampaloc": a house number is followed by its street, even with no "St.". */
+const isBareStreet = (span: Span, {previous}: Setting, spans: Span[]) =>
+  span.start === 1 &&
+  HOUSE_NUMBER.test(previous) &&
+  has(span, 'town', 'province') &&
+  has(spans.at(-1), 'district');
+
+const opensName = ({previous, leader}: Setting) =>
+  !previous || !!leader || [STREET, BUILDING, AFTER_PLACE].some(cue => cue.test(previous));
+
+const closesName = ({previous, next, follower}: Setting) =>
+  !next || !!follower || previous === 'barangay' || AFTER_PLACE.test(next) || NEAR.test(next);
+
 function useOf(span: Span, words: Word[], spans: Span[]): Mention['use'] | null {
-  const {before, after} = surroundings(words, span);
-  const [previous = ''] = before;
-  const [next] = after;
-  const leader = spans.find(({end}) => end === span.start);
-  const follower = spans.find(({start}) => start === span.end);
-  const wellKnown = span.meanings.some(isWellKnown);
+  const setting = settingOf(span, words, spans);
 
-  if (namesStreet(words, span)) return null;
-  if (has(span, 'zip')) {
-    // House, unit and phone numbers have four digits too.
-    const beforeTown = span.meanings.some(({towns}) => towns.some(town => canBeIn(town, follower)));
-    const closes = (!next || next === 'philippines') && (span.start > 0 || words.length === 1);
-    return (beforeTown || closes) && !OPENS_NUMBER.test(previous) ? 'stated' : null;
-  }
-
-  if (OPENS_STREET.test(previous) && span.end < words.length) return null;
-  // "1234 Dapitan, Sampaloc": a house number is followed by its street, even with no "St.".
-  if (
-    span.start === 1 &&
-    HOUSE_NUMBER.test(previous) &&
-    has(span, 'town', 'province') &&
-    has(spans.at(-1), 'district')
-  )
-    return null;
-  if (!leader && namesPerson(words, span)) return null;
-  if (before.find(text => !LINK.test(text))?.match(NEAR)) return 'nearby';
-  if (OPENS_PROSE.test(previous) && !wellKnown) return null;
-  if (span.spelling === 'unfinished') {
-    return !previous || leader || [STREET, BUILDING, AFTER_PLACE].some(cue => cue.test(previous))
-      ? 'stated'
-      : null;
-  }
-  if (!next || follower || previous === 'barangay' || AFTER_PLACE.test(next) || NEAR.test(next))
-    return 'stated';
+  if (namesStreet(words, span) || isBareStreet(span, setting, spans)) return null;
+  if (has(span, 'zip')) return isZipCode(span, setting, words.length) ? 'stated' : null;
+  if (OPENS_STREET.test(setting.previous) && span.end < words.length) return null;
+  if (!setting.leader && namesPerson(words, span)) return null;
+  if (setting.before.findLast(text => !LINK.test(text))?.match(NEAR)) return 'nearby';
+  if (OPENS_PROSE.test(setting.previous) && !span.meanings.some(isWellKnown)) return null;
+  if (span.spelling === 'unfinished') return opensName(setting) ? 'stated' : null;
+  if (closesName(setting)) return 'stated';
   return span.spelling === 'exact' && !span.meanings.every(isObscure) ? 'borrowed' : null;
 }
 

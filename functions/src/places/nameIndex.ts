@@ -17,10 +17,19 @@ const swapsOf = (key: string) =>
 function buildIndex() {
   const rows = zipRows();
   const byKey = new Map<string, PlaceName[]>();
-  const spellings = new MiniSearch<{id: string}>({fields: ['id']});
+  // One for each first letter, which is never taken for a slip: "condo" is not "Tondo".
+  const spellings = new Map(
+    [...'abcdefghijklmnopqrstuvwxyz'].map(letter => [
+      letter,
+      new MiniSearch<{id: string}>({fields: ['id']}),
+    ]),
+  );
+  const spellingsLike = (key: string) => spellings.get(key.charAt(0));
   const exact = (key: string) => byKey.get(key) ?? [];
   const search = (key: string, options: SearchOptions) =>
-    spellings.search(key, options).map(({id}) => String(id));
+    spellingsLike(key)
+      ?.search(key, options)
+      .map(({id}) => String(id)) ?? [];
 
   for (const place of [
     ...metroNames(rows.filter(({metro}) => metro)),
@@ -28,7 +37,7 @@ function buildIndex() {
   ]) {
     const id = keyOf(place.name);
     byKey.set(id, [...exact(id), place]);
-    if (!isObscure(place) && place.kind !== 'zip' && !spellings.has(id)) spellings.add({id});
+    if (!isObscure(place) && !spellingsLike(id)?.has(id)) spellingsLike(id)?.add({id});
   }
 
   return {
@@ -38,7 +47,7 @@ function buildIndex() {
       if (key.length < LETTERS_FOR.wellKnownSlip) return [];
       const within = (fuzzy: number) =>
         [...swapsOf(key), ...search(key, {fuzzy})]
-          .filter(id => spellings.has(id) && id[0] === key[0] && digitsOf(id) === digitsOf(key))
+          .filter(id => spellingsLike(key)?.has(id) && digitsOf(id) === digitsOf(key))
           .flatMap(exact)
           .filter(place => key.length >= LETTERS_FOR.oneSlip || isWellKnown(place));
       const closest = within(1);

@@ -15,6 +15,8 @@ export const WEIGHT: Record<PlaceName['kind'], number> = {
   townBarangay: 8,
   region: 6,
 };
+/** A name that may well mean something else counts for no more than the slightest kind. */
+const DOUBTFUL = WEIGHT.townBarangay;
 /** Addresses end with their town, so of two towns the later is meant. */
 const LAST_TOWN_BONUS = 4;
 /** Towns this close in weight can't be told apart. */
@@ -28,6 +30,9 @@ const isTown = ({kind}: PlaceName) => kind === 'city' || kind === 'town' || kind
 
 function weightOf(place: PlaceName, mention: Mention, all: Mention[]): number {
   const {kind} = place;
+  if (mention.spelling === 'unfinished') return DOUBTFUL;
+  if (!isTown(place) && kind !== 'province') return WEIGHT[kind];
+
   const later = all.filter(({start}) => start > mention.start);
   // "San Pedro" could be the barangay in Pateros, but not after one of the Laguna town's own.
   const afterOwnBarangay = all.some(
@@ -39,12 +44,11 @@ function weightOf(place: PlaceName, mention: Mention, all: Mention[]): number {
     !afterOwnBarangay &&
     mention.meanings.some(other => other.kind !== 'city' && other.towns.some(isMetro));
   const doubtful =
-    mention.spelling === 'unfinished' ||
     (kind === 'town' && namesakeInMetro) ||
     // Before another place, these are streets with "St." left off: "Mabini, Malate".
     (kind === 'farTown' && (namesakeInMetro || later.some(canBeMetro))) ||
     (kind === 'province' && namesakeInMetro && later.some(canBeMetro));
-  if (doubtful) return WEIGHT.townBarangay;
+  if (doubtful) return DOUBTFUL;
 
   const lastTown =
     isTown(place) && !later.some(({use, meanings}) => use === 'stated' && meanings.some(isTown));
