@@ -8,7 +8,15 @@ export const SAME_DAY_CUTOFF_MINUTE = 12 * 60;
 export const FREE_CHANGE_NOTICE = 2 * HOUR;
 export const SET_OFF_LEAD = 3 * HOUR;
 export const START_LEAD = HOUR;
+export const EVE_REMINDER_HOUR = 18;
+export const SOON_REMINDER_LEAD = 3 * HOUR;
+export const OVERRUN_PATIENCE = 2 * HOUR;
+export const HABIT_VISITS = 6;
 export const MAX_OPEN_BOOKINGS = 10;
+export const SUBMIT_RATE = {count: 20, per: HOUR};
+export const HELP_RATE = {count: 10, per: HOUR};
+/** Payment attempts, choices and moves together, so that a booking's record stays small. */
+export const MAX_CHANGES_PER_BOOKING = 30;
 export const MAX_NOTES_LENGTH = 500;
 export const MAX_ANSWER_LENGTH = 120;
 export const MAX_REASON_LENGTH = 300;
@@ -34,6 +42,11 @@ export const HEALTH_WARNING_DAYS = 14;
 export const PAYMENT_LIFE = 15 * MINUTE;
 export const ASSIGNED_PAYMENT_LIFE = 12 * HOUR;
 export const QUOTE_PATIENCE = 60 * MINUTE;
+/** A card hold lapses after six days at the soonest. */
+export const CAPTURE_HOLD_AFTER = 5 * DAY;
+/** How long a capture or refund, and a payment page, may stay unanswered before staff are told. */
+export const GATEWAY_PATIENCE = HOUR;
+export const CHECKOUT_PATIENCE = 6 * HOUR;
 export const MIN_FINAL_PRICE = 100_00;
 export const MAX_FINAL_PRICE = 100_000_00;
 export const DEFAULT_COMMISSION_PERCENT = 20;
@@ -44,6 +57,9 @@ export const LOYALTY_DISCOUNT = 400_00;
 export const REFERRAL_DISCOUNT = 100_00;
 export const RATING_EDIT_LIFE = 7 * DAY;
 export const MAX_COMMENT_LENGTH = 500;
+export const POOR_STARS = 2;
+export const MAX_BLOCKED_PROS = 200;
+export const REFERRAL_GUESS_RATE = {count: 10, per: HOUR};
 
 // People
 export const MAX_NAME_LENGTH = 60;

@@ -1,4 +1,4 @@
-import type {Price, Service} from './model/booking';
+import type {Booking, Price, Service} from './model/booking';
 import type {AddOn, Category, Variant} from './model/catalogue';
 import type {Discount} from './model/customer';
 import {refuse} from './refusal';
@@ -51,6 +51,9 @@ export function serviceFrom(
   };
 }
 
+export const awaitsFinalPrice = (job: Pick<Booking, 'service' | 'finalPrice'>): boolean =>
+  job.service.pricingType === 'estimate' && job.finalPrice === null;
+
 interface PriceTerms {
   sameDay: boolean;
   discount?: {amount: number} | null;
@@ -64,11 +67,18 @@ export function priceOf(service: Service, terms: PriceTerms): Price {
     surcharge: terms.sameDay ? service.sameDaySurcharge : 0,
     finalPrice: terms.finalPrice ?? null,
   };
-  const unquoted = service.pricingType === 'estimate' && parts.finalPrice === null;
-  const payable = unquoted ? 0 : grossOf(parts);
+  const payable = awaitsFinalPrice({service, ...parts}) ? 0 : grossOf(parts);
   const discount = Math.min(terms.discount?.amount ?? 0, payable);
   return {...parts, discount, total: payable - discount};
 }
+
+/** A booking's price once a final price is approved. */
+export const quotedPrice = (booking: Booking, finalPrice: number): Price =>
+  priceOf(booking.service, {
+    sameDay: booking.sameDay,
+    discount: booking.appliedDiscount,
+    finalPrice,
+  });
 
 /** The price before discounts, of which the pro's share is taken. */
 export const grossOf = (price: Omit<Price, 'discount' | 'total'>): number =>
@@ -88,3 +98,19 @@ export const nextDiscount = (discounts: Discount[]): Discount | null =>
 
 export const lowestPrice = (category: Category): number =>
   Math.min(...category.variants.filter(({active}) => active).map(({priceMin}) => priceMin));
+
+/** What the pro earns; the two ends differ while an estimate has no final price. */
+export function payoutRange(booking: Booking): {payoutMin: number; payoutMax: number} {
+  const {service, commissionPercent, payout} = booking;
+  if (!booking.open || !awaitsFinalPrice(booking)) return {payoutMin: payout, payoutMax: payout};
+  return {
+    payoutMin: payoutOf(service.priceMin, commissionPercent),
+    payoutMax: payoutOf(service.priceMax, commissionPercent),
+  };
+}
+
+/** The most that staff can pay a pro for a job: its whole price, or the top of its estimate. */
+export function highestPayout(booking: Booking): number {
+  if (!booking.providerId) return 0;
+  return awaitsFinalPrice(booking) ? booking.service.priceMax : grossOf(booking);
+}

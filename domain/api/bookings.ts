@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {answersSchema} from '../answers';
+import type {ProStanding} from '../matching';
 import {addressSchema, pointSchema} from '../model/address';
 import {
   centavosSchema,
@@ -8,6 +9,7 @@ import {
   idSchema,
   instantSchema,
   photoSchema,
+  requestIdSchema,
 } from '../model/basics';
 import {declineReasonSchema} from '../model/offer';
 import {paymentMethodSchema} from '../model/payment';
@@ -34,21 +36,32 @@ export const BOOKING_REFUSALS = [
   'outsideArea',
   'totalChanged',
   'tooManyOpen',
+  'movedOn',
+  'bookingCancelled',
+  'offerExpired',
+  'offerTaken',
+  'tooEarlyToSetOff',
+  'tooEarlyToStart',
+  'tooLateToChange',
+  'stillFreeToCancel',
+  'otherPrice',
+  'paymentClosed',
+  'tooManyAttempts',
+  'gatewayDown',
+  'quoteOutOfBounds',
+  'quoteChanged',
+  'noFinalPrice',
+  'cannotRebook',
+  'proUnavailable',
+  'proBusy',
+  'proIneligible',
+  'refundTooLarge',
+  'payoutTooLarge',
+  'notCaptured',
 ] as const;
 
 export const PRO_STEPS = ['setOff', 'arrive', 'start', 'deliver', 'complete'] as const;
 export type ProStep = (typeof PRO_STEPS)[number];
-
-/** Whether a pro can be asked for. `offHours` can, but may not answer now. */
-export type ProStanding =
-  | 'open'
-  | 'offHours'
-  | 'unavailable'
-  | 'healthLapsed'
-  | 'fullyBooked'
-  | 'tooFar'
-  | 'blocked'
-  | 'left';
 
 /** The gateway's page, or null when nothing is left to pay. */
 interface Checkout {
@@ -60,12 +73,12 @@ const addOnIds = z.array(idSchema).max(40);
 const booking = z.object({bookingId: idSchema});
 const offer = booking.extend({offerId: idSchema});
 const request = booking.extend({
-  requestId: idSchema,
+  requestId: requestIdSchema,
   message: z.string().trim().min(1).max(MAX_HELP_LENGTH),
 });
 const paying = {
   /** Repeating a request with the same id repeats its answer and nothing else. */
-  requestId: idSchema,
+  requestId: requestIdSchema,
   method: paymentMethodSchema,
   /** Where the gateway sends the customer back to. */
   returnTo: z.enum(['web', 'app']),

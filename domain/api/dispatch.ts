@@ -1,23 +1,10 @@
 /** What staff do to bookings. */
 import * as z from 'zod';
-import {centavosSchema, idSchema} from '../model/basics';
+import type {Obstacle} from '../matching';
+import {centavosSchema, idSchema, requestIdSchema} from '../model/basics';
 import type {ProCard} from '../model/provider';
 import {action} from './action';
 import {reasonSchema} from './bookings';
-
-/** Why matching passes a pro over. */
-export type Obstacle =
-  | 'unverified'
-  | 'otherCategory'
-  | 'healthLapsed'
-  | 'clash'
-  | 'gender'
-  | 'blocked'
-  | 'withdrew'
-  | 'notAskedFor'
-  | 'switchedOff'
-  | 'offHours'
-  | 'tooFar';
 
 export interface Candidate extends Omit<ProCard, 'photo'> {
   distanceKm: number | null;
@@ -31,13 +18,20 @@ const booking = z.object({bookingId: idSchema});
 const settlement = booking.extend({reason: reasonSchema, payout: centavosSchema});
 
 export const dispatchActions = {
-  candidates: action(['staff'], booking).returns<Candidate[]>(),
+  /** The `limit` best-rated verified pros of the category, those who can take the job first. */
+  candidates: action(['staff'], booking.extend({limit: z.int().min(1).max(1000)})).returns<
+    Candidate[]
+  >(),
   assign: action(['staff'], booking.extend({providerId: idSchema})),
   cancelBooking: action(['staff'], settlement),
   completeBooking: action(['staff'], settlement),
   refund: action(
     ['staff'],
-    settlement.extend({requestId: idSchema, paymentId: idSchema, amount: centavosSchema.min(1)}),
+    settlement.extend({
+      requestId: requestIdSchema,
+      paymentId: idSchema,
+      amount: centavosSchema.min(1),
+    }),
   ),
   /** Tries a booking's failed refunds and captures again. */
   retryMoney: action(['staff'], booking),

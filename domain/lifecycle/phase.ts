@@ -1,4 +1,5 @@
 import type {Booking} from '../model/booking';
+import {awaitsFinalPrice} from '../pricing';
 
 /** A stored status can hide several situations. A phase is exactly one. */
 export type Phase =
@@ -32,7 +33,7 @@ export function phaseOf(booking: Booking): Phase {
     case 'quote_pending':
       return 'quoted';
     case 'in_progress':
-      if (booking.service.pricingType === 'estimate' && !booking.finalPrice) return 'inspecting';
+      if (awaitsFinalPrice(booking)) return 'inspecting';
       if (booking.due) return 'quoteUnpaid';
       if (!booking.returnBy) return 'working';
       return booking.outForDeliveryAt ? 'delivering' : 'collected';

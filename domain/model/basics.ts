@@ -2,6 +2,8 @@ import * as z from 'zod';
 
 /** One path segment. Firestore reserves names that start and end with two underscores. */
 export const idSchema = z.string().regex(/^(?!__)[\w-]{1,128}$/);
+/** Made by the app for a request that must not take effect twice. */
+export const requestIdSchema = idSchema.max(40);
 /** Epoch milliseconds, up to the year 2100. */
 export const instantSchema = z.int().min(0).max(4_102_444_800_000);
 export const daySchema = z.iso.date();

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import {wordingSchema} from '../language';
 import {addressSchema, localitySchema} from './address';
 import {centavosSchema, daySchema, genderSchema, idSchema, instantSchema} from './basics';
+import {CASE_KINDS} from './caseKinds';
 import {addOnSchema, artSchema, variantSchema} from './catalogue';
 import {discountSchema} from './customer';
 import {paymentMethodSchema} from './payment';
@@ -139,11 +140,33 @@ export const bookingSchema = z.object({
   /** The security rules read this for chat, calls and the pro's view of the visit. */
   chatOpen: z.boolean(),
   timeline: z.array(timelineEntrySchema),
-  /** The next deadline that `runDue` must act on. */
-  dueAt: instantSchema.nullable(),
   createdAt: instantSchema,
   completedAt: instantSchema.nullable(),
   ratedAt: instantSchema.nullable(),
+
+  // The lifecycle's own working notes.
+  round: z
+    .object({
+      endsAt: instantSchema,
+      nextTryAt: instantSchema,
+      offeredTo: z.array(idSchema),
+      offer: z.object({id: idSchema, providerId: idSchema, expiresAt: instantSchema}).nullable(),
+    })
+    .nullable(),
+  withdrawals: z.array(z.object({providerId: idSchema, reason: z.string(), at: instantSchema})),
+  paymentIds: z.array(idSchema),
+  /** When a card hold must be captured before it lapses. */
+  captureBy: instantSchema.nullable(),
+  /** Reminders that fall before this are past sending. */
+  remindedAt: instantSchema,
+  /** What the server has put before staff and is still so. */
+  troubles: z.array(z.enum(CASE_KINDS)),
+  /** Who is rewarded if this is the customer's first completed booking. */
+  referrerId: idSchema.nullable(),
+  /** The customer's requests that have taken effect, so that a repeat changes nothing. */
+  requestIds: z.array(idSchema),
+  /** The next deadline that `runDue` must act on. */
+  dueAt: instantSchema.nullable(),
 });
 export type Booking = z.infer<typeof bookingSchema>;
 

@@ -13,8 +13,23 @@ export const customerSchema = z.object({
   rewardedReferrals: z.int(),
   loyaltyIssued: z.int(),
   blockedProviderIds: z.array(idSchema),
+  /** For the rate limit. */
+  recentSubmits: z.array(instantSchema),
 });
 export type Customer = z.infer<typeof customerSchema>;
+
+export const newCustomer = (id: string, referralCode: string): Customer => ({
+  id,
+  referralCode,
+  referrerId: null,
+  hasBooked: false,
+  openBookingIds: [],
+  completedCount: 0,
+  rewardedReferrals: 0,
+  loyaltyIssued: 0,
+  blockedProviderIds: [],
+  recentSubmits: [],
+});
 
 /** A customer's history with one pro, under that pro's id. */
 export const regularSchema = z.object({

@@ -1,25 +1,7 @@
 import * as z from 'zod';
 import {centavosSchema, idSchema, instantSchema} from './basics';
 import {bookingSchema} from './booking';
-
-/** Most urgent first. */
-export const CASE_KINDS = [
-  'report',
-  'proLate',
-  'lateWithdrawal',
-  'lateCancellation',
-  'unmatched',
-  'help',
-  'proIneligible',
-  'quoteUnpaid',
-  'quoteUnanswered',
-  'unfinished',
-  'returnLate',
-  'refundStuck',
-  'captureStuck',
-  'paymentStuck',
-] as const;
-export type CaseKind = (typeof CASE_KINDS)[number];
+import {CASE_KINDS} from './caseKinds';
 
 /** Something about a booking that needs staff. Whoever raised it can read it and its answer. */
 export const caseSchema = z.object({

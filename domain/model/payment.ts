@@ -11,6 +11,8 @@ export type RefundStatus = z.infer<typeof refundStatusSchema>;
 /** Money on its way back, whether as a released card hold or as a refund proper. */
 const refundSchema = z.object({
   id: idSchema,
+  /** The idempotency key of the current try. A try that failed is over, so the next has its own. */
+  key: idSchema,
   amount: centavosSchema,
   status: refundStatusSchema,
   /** Staff's words; null when the money went back by itself. */
@@ -30,6 +32,14 @@ export const paymentSchema = z.object({
   amount: centavosSchema,
   status: z.enum(['pending', 'authorised', 'captured', 'failed', 'refunded']),
   providerRef: z.string().nullable(),
+  /** A card is `held` and then `paid` or `released`. A wallet is `paid` at once. */
+  gatewayState: z.enum(['open', 'declined', 'held', 'paid', 'released']),
+  paidAt: instantSchema.nullable(),
+  /** What counts toward the booking. Once paid, this and the refunds add up to `amount`. */
+  kept: centavosSchema,
+  capture: z.object({key: idSchema, at: instantSchema, failed: z.boolean()}).nullable(),
+  /** The gateway has left something unanswered for too long. */
+  overdue: z.boolean(),
   refunds: z.array(refundSchema),
   /** The worst status among `refunds`, by which the console lists them. */
   refundStatus: refundStatusSchema.nullable(),
@@ -42,8 +52,7 @@ export interface GatewayReport {
   paymentId: string;
   providerRef: string;
   amount: number;
-  /** A card is `held` and then `paid` or `released`. A wallet is `paid` at once. */
-  state: 'open' | 'declined' | 'held' | 'paid' | 'released';
+  state: Payment['gatewayState'];
   /** When the customer paid, or the hold was placed. */
   paidAt: number | null;
   /** By the idempotency key of each refund request. */

@@ -1,0 +1,88 @@
+/** Which documents an event needs besides the booking, so that one read fetches them all. */
+import type {Booking} from '../model/booking';
+import {payoutId} from '../model/earnings';
+import {caseId} from '../operations';
+import {paths, type Path} from '../paths';
+import {helpCaseId} from './changes';
+import {payoutWeeks} from './earnings';
+import type {BookingEvent} from './events';
+
+const ifAny = (id: string | null | undefined, pathsOf: (id: string) => Path | Path[]): Path[] =>
+  id ? [pathsOf(id)].flat() : [];
+
+export function needsOf(booking: Booking, event: BookingEvent, now: number): Path[] {
+  const {id, customerId, providerId, round} = booking;
+  const visit = paths.visit(id);
+  const customer = paths.customer(customerId);
+  const payments = booking.paymentIds.map(paths.payment);
+  const pro = ifAny(providerId ?? round?.offer?.providerId, paths.provider);
+  const held = [...pro, ...ifAny(round?.offer?.id, paths.offer), ...payments];
+  const order = [paths.category(booking.service.categoryId), visit, paths.health(id)];
+  const candidate = (proId: string) => [
+    paths.provider(proId),
+    paths.regular(customerId, proId),
+    visit,
+    customer,
+  ];
+  const earnings = () =>
+    ifAny(providerId, proId =>
+      payoutWeeks(booking, now).map(week => paths.payout(payoutId(proId, week))),
+    );
+
+  switch (event.type) {
+    case 'setOff':
+    case 'arrive':
+    case 'start':
+    case 'quote':
+    case 'deliver':
+    case 'askToCancel':
+    case 'remind':
+    case 'timePassed':
+      return [];
+    case 'askForHelp':
+      return [paths.case(helpCaseId(id, event.requestId))];
+    case 'proChanged':
+      return pro;
+    case 'pay':
+    case 'approveQuote':
+    case 'gatewayAnswered':
+    case 'retryMoney':
+    case 'holdEnding':
+      return payments;
+    case 'match':
+      return ifAny(event.providerId, candidate);
+    case 'accept':
+      return [paths.offer(event.offerId), ...pro];
+    case 'decline':
+      return [paths.offer(event.offerId), ...held];
+    case 'offerExpired':
+    case 'searchEnded':
+      return held;
+    case 'withdraw':
+      return [...held, visit];
+    case 'assign':
+      return [...held, ...candidate(event.providerId)];
+    case 'choose':
+      return [...payments, ...order, customer, ...ifAny(booking.askedFor?.id, paths.provider)];
+    case 'reschedule':
+      return [...pro, ...order];
+    case 'cancel':
+    case 'rejectQuote':
+    case 'paymentLapsed':
+    case 'startPassed':
+      return [...held, customer];
+    case 'cancelBooking':
+      return [...held, customer, ...earnings(), paths.case(caseId(booking, 'lateCancellation'))];
+    case 'refund':
+      return [...payments, ...earnings()];
+    case 'complete':
+    case 'completeBooking':
+      return [
+        ...held,
+        customer,
+        ...earnings(),
+        ...ifAny(providerId, proId => paths.regular(customerId, proId)),
+        ...ifAny(booking.referrerId, owner => [paths.referral(customerId), paths.customer(owner)]),
+      ];
+  }
+}

@@ -1,0 +1,11 @@
+import type {Notification} from './notification';
+
+/** Something to be done outside the database, which a transaction can only promise. */
+export type Task =
+  | {kind: 'gateway'; paymentId: string}
+  | {kind: 'alert'; userId: string; notification: Notification}
+  | {kind: 'receipt'; bookingId: string}
+  | {kind: 'unmatchedMail'; bookingId: string};
+
+/** An owed task. It is tried again at `dueAt` until it is done. */
+export type Work<T extends Task = Task> = T & {id: string; dueAt: number; tries: number};

@@ -1,0 +1,190 @@
+rules_version = '2';
+
+// People write only what is their own, and only the fields listed. All else is the server's.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function uid() { return request.auth.uid; }
+    function account() { return get(/databases/$(database)/documents/users/$(uid())).data; }
+    function booking(id) { return get(/databases/$(database)/documents/bookings/$(id)).data; }
+
+    // A token outlives its revocation by up to an hour, so the account's document has the last word.
+    function signedIn() {
+      return request.auth != null
+        && account().deletedAt == null
+        && request.auth.token.auth_time >= account().sessionsFrom;
+    }
+    function hasRole(role) {
+      return signedIn() && request.auth.token.get('role', '') == role && account().role == role;
+    }
+    function isUser(id) { return signedIn() && uid() == id; }
+    function isStaff() { return hasRole('staff'); }
+
+    function incoming() { return request.resource.data; }
+    function changed() { return incoming().diff(resource.data).affectedKeys(); }
+    function hasExactly(data, fields) { return data.keys().toSet() == fields.toSet(); }
+    function isText(value, min, max) {
+      return value is string && value.size() >= min && value.size() <= max;
+    }
+    function isWhole(value, min, max) { return value is int && value >= min && value <= max; }
+    function isInstant(value) { return isWhole(value, 0, 4102444800000); }
+    function isJpeg(value, max) { return isText(value, 5, max) && value[0:4] == '/9j/'; }
+    function isPoint(lat, lng) {
+      return lat is number && lat >= -90 && lat <= 90 && lng is number && lng >= -180 && lng <= 180;
+    }
+
+    match /users/{userId} {
+      allow read: if isUser(userId) || isStaff();
+      // A pro's name and photo go through the server, which keeps their public card in step.
+      allow update: if isUser(userId)
+        && changed().hasOnly(resource.data.role == 'pro' ? ['language'] : ['name', 'photo', 'language'])
+        && (!changed().hasAny(['name']) || isText(incoming().name, 1, 60))
+        && (incoming().photo == null || isJpeg(incoming().photo, 40000))
+        && incoming().language in ['en', 'fil'];
+
+      match /addresses/{addressId} {
+        function isAddress(address) {
+          return hasExactly(address, ['id', 'label', 'text', 'notes', 'lat', 'lng', 'city', 'area', 'approximate'])
+            && address.id == addressId
+            && isText(address.label, 1, 30)
+            && isText(address.text, 1, 200)
+            && isText(address.notes, 0, 300)
+            && isPoint(address.lat, address.lng)
+            && isText(address.city, 1, 40)
+            && (address.area == null || isText(address.area, 1, 80))
+            && address.approximate is bool;
+        }
+        allow read, delete: if isUser(userId);
+        allow create, update: if isUser(userId) && isAddress(incoming());
+      }
+
+      match /favourites/{providerId} {
+        allow read, delete: if isUser(userId);
+        allow create, update: if isUser(userId)
+          && hasExactly(incoming(), ['id', 'createdAt'])
+          && incoming().id == providerId
+          && isInstant(incoming().createdAt);
+      }
+
+      match /notifications/{notificationId} {
+        allow read: if isUser(userId);
+      }
+    }
+
+    match /customers/{customerId} {
+      allow read: if isUser(customerId) || isStaff();
+
+      match /regulars/{providerId} {
+        allow read: if isUser(customerId);
+      }
+    }
+
+    match /discounts/{discountId} {
+      allow read: if isStaff() || isUser(resource.data.userId);
+    }
+
+    match /referrals/{refereeId} {
+      allow read: if isStaff() || isUser(resource.data.referrerId);
+    }
+
+    match /providers/{providerId} {
+      function isShift(shift) {
+        return shift == null
+          || (hasExactly(shift, ['from', 'to']) && isWhole(shift.from, 0, 1439) && isWhole(shift.to, shift.from + 1, 1440));
+      }
+      function isWeek(hours) {
+        return hours is list && hours.size() == 7
+          && isShift(hours[0]) && isShift(hours[1]) && isShift(hours[2]) && isShift(hours[3])
+          && isShift(hours[4]) && isShift(hours[5]) && isShift(hours[6]);
+      }
+      // Rules can't loop, so the days are checked as one text, and must split back into themselves.
+      function areDays(days) {
+        return days is list && days.size() <= 60
+          && (days.size() == 0
+            || (days.join(',').matches('([0-9]{4}-[01][0-9]-[0-3][0-9](,|$))+') && days.join(',').split(',') == days));
+      }
+      function isPayoutAccount(to) {
+        return hasExactly(to, ['kind', 'bank', 'holder', 'number'])
+          && to.kind in ['gcash', 'maya', 'bank']
+          && isText(to.bank, 0, 60)
+          && isText(to.holder, 1, 60)
+          && to.number.matches('[+]?[0-9]{6,20}');
+      }
+      function areSettings(pro) {
+        return pro.available is bool
+          && isWeek(pro.hours)
+          && areDays(pro.daysOff)
+          && (pro.travelKm == null || isWhole(pro.travelKm, 1, 60))
+          && ((pro.homeLat == null && pro.homeLng == null) || isPoint(pro.homeLat, pro.homeLng))
+          && (pro.payoutAccount == null || isPayoutAccount(pro.payoutAccount));
+      }
+      allow read: if isUser(providerId) || isStaff();
+      allow update: if isUser(providerId)
+        && changed().hasOnly(['available', 'hours', 'daysOff', 'travelKm', 'homeLat', 'homeLng', 'payoutAccount'])
+        && areSettings(incoming());
+    }
+
+    match /proCards/{providerId} {
+      allow read: if signedIn();
+
+      match /reviews/{reviewId} {
+        allow read: if signedIn();
+      }
+    }
+
+    match /categories/{categoryId} {
+      allow read: if signedIn();
+    }
+
+    match /bookings/{bookingId} {
+      function isCustomer() { return isUser(booking(bookingId).customerId); }
+      function isVisitingPro() {
+        return isUser(booking(bookingId).providerId) && booking(bookingId).chatOpen;
+      }
+      allow read: if isStaff() || isUser(resource.data.customerId) || isUser(resource.data.providerId);
+
+      match /private/visit {
+        allow get: if isCustomer() || isVisitingPro() || isStaff();
+      }
+
+      match /private/health {
+        allow get: if isCustomer() || isVisitingPro();
+      }
+
+      match /requestPhotos/{photoId} {
+        allow read: if isCustomer() || isVisitingPro() || isStaff();
+      }
+    }
+
+    match /offers/{offerId} {
+      allow read: if isStaff() || isUser(resource.data.providerId);
+    }
+
+    match /payouts/{payoutId} {
+      allow read: if isStaff() || isUser(resource.data.providerId);
+    }
+
+    match /payments/{paymentId} {
+      allow read: if isStaff() || isUser(resource.data.customerId);
+    }
+
+    match /ratings/{bookingId} {
+      allow read: if isStaff() || isUser(resource.data.customerId);
+    }
+
+    match /cases/{caseId} {
+      allow read: if isStaff() || isUser(resource.data.raisedBy);
+    }
+
+    match /invitations/{invitationId} {
+      allow read: if isStaff();
+    }
+
+    match /settings/{name} {
+      allow read: if isStaff();
+    }
+
+    match /staffLog/{entryId} {
+      allow read: if isStaff();
+    }
+  }
+}

@@ -1,0 +1,57 @@
+/** What staff do to bookings. */
+import type {Candidate, dispatchActions} from '../../../domain/api/dispatch';
+import {SERVER} from '../../../domain/lifecycle/events';
+import {isPreference, kmFromHome, obstaclesOf, ranked} from '../../../domain/matching';
+import {cardFieldsOf, type Provider} from '../../../domain/model/provider';
+import {paths} from '../../../domain/paths';
+import {refuse} from '../../../domain/refusal';
+import type {Context, Handlers} from '../core/context';
+import {read} from '../core/store';
+import {readJob} from '../matching/search';
+import {verifiedPros} from '../matching/times';
+import {event} from './handlers';
+import {changeBooking} from './timers';
+
+async function candidates(
+  context: Context,
+  {bookingId, limit}: {bookingId: string; limit: number},
+): Promise<Candidate[]> {
+  const booking = (await read(context, paths.booking(bookingId))) ?? refuse('notFound');
+  const [job, pros] = await Promise.all([
+    readJob(context, booking),
+    booking.askedFor
+      ? read(context, paths.provider(booking.askedFor.id)).then(pro => (pro ? [pro] : []))
+      : verifiedPros(context, booking.service.categoryId, limit),
+  ]);
+  const tier = ({assignable, obstacles}: Candidate) =>
+    assignable ? Math.sign(obstacles.length) : 2;
+
+  return ranked(pros, job.point)
+    .map(pro => {
+      const obstacles = obstaclesOf(pro, job);
+      const distanceKm = kmFromHome(pro, job.point);
+      return {
+        ...cardFieldsOf(pro),
+        distanceKm,
+        obstacles,
+        assignable: obstacles.every(isPreference),
+      };
+    })
+    .sort((a, b) => tier(a) - tier(b));
+}
+
+/** After an edit to a pro: puts before staff each job that they no longer qualify for. */
+export async function recheckJobsOf(context: Context, pro: Provider): Promise<void> {
+  await Promise.all(
+    Object.keys(pro.holds).map(id => changeBooking(context, id, SERVER, {type: 'proChanged'})),
+  );
+}
+
+export const dispatchHandlers: Handlers<typeof dispatchActions> = {
+  candidates,
+  assign: event('assign'),
+  cancelBooking: event('cancelBooking'),
+  completeBooking: event('completeBooking'),
+  refund: event('refund'),
+  retryMoney: event('retryMoney'),
+};

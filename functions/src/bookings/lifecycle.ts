@@ -1,0 +1,23 @@
+import {applyEvent} from '../../../domain/lifecycle/apply';
+import type {Actor, BookingEvent} from '../../../domain/lifecycle/events';
+import {needsOf} from '../../../domain/lifecycle/needs';
+import type {Booking} from '../../../domain/model/booking';
+import {paths} from '../../../domain/paths';
+import type {Context} from '../core/context';
+import {transact} from '../core/store';
+
+/** One event in one transaction: read what it needs, ask the domain, write it all together. */
+export const commitEvent = (
+  context: Context,
+  bookingId: string,
+  actor: Actor,
+  event: BookingEvent,
+): Promise<Booking> =>
+  transact(context, async ({records, load}) => {
+    const {now} = records;
+    await load(paths.booking(bookingId));
+    const booking = records.get(paths.booking(bookingId));
+    await load(...needsOf(booking, event, now));
+    applyEvent({booking, records, actor, now}, event);
+    return booking;
+  });

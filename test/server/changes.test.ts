@@ -1,0 +1,148 @@
+import {attempt} from '../../dev/sample/jobs';
+import {paths} from '../../domain/paths';
+import {freshWorld} from '../support/serverWorld';
+import {at} from '../support/world';
+
+const world = freshWorld();
+let bea, liza, tess;
+beforeEach(async () => {
+  [bea, liza, tess] = await Promise.all([
+    world.customer(),
+    world.pro('liza', {rating: [5, 9]}),
+    world.staff(),
+  ]);
+});
+
+const doorCode = async id => (await world.get(paths.visit(id))).doorCode;
+const move = (bookingId, time) =>
+  bea.call('bookings', 'reschedule', {bookingId, scheduledAt: at(time)});
+
+test('cancelling is free until exactly 2 hours before, even once the pro has set off', async () => {
+  const bookingId = await world.assigned(bea);
+  await world.goTo('Sat 08:00');
+  await liza.call('bookings', 'step', {bookingId, step: 'setOff'});
+  await bea.call('bookings', 'cancel', {bookingId});
+
+  expect(await world.booking(bookingId)).toMatchObject({
+    status: 'cancelled',
+    chatOpen: false,
+    dueAt: null,
+  });
+  expect(await world.payments(bookingId)).toMatchObject([{status: 'refunded'}]);
+  expect((await world.get(paths.provider('liza'))).holds).toEqual({});
+  expect(await world.newsFor('liza')).toContain('cancelled');
+});
+
+test('a later cancellation goes to staff, who settle the refund and the payout', async () => {
+  const bookingId = await world.assigned(bea);
+  const ask = () =>
+    bea.call('bookings', 'askToCancel', {bookingId, requestId: 'r', message: 'Flooded'});
+  await expect(ask()).toBeRefused('stillFreeToCancel');
+  await world.goTo('Sat 08:01');
+  await expect(bea.call('bookings', 'cancel', {bookingId})).toBeRefused('tooLateToChange');
+  await ask();
+  expect(await world.openCases()).toMatchObject([{kind: 'lateCancellation', message: 'Flooded'}]);
+
+  await tess.call('staff', 'cancelBooking', {bookingId, reason: 'Flood', payout: 200_00});
+  expect(await world.openCases()).toEqual([]);
+  expect(await world.moves()).toEqual(['capture 100000', 'refund 100000']);
+  expect(await world.get(paths.payout('liza_2027-01-04'))).toMatchObject({total: 200_00});
+  expect(await world.rows(world.db.collection('staffLog'))).toMatchObject([
+    {staffId: 'tess', action: 'cancelBooking'},
+  ]);
+});
+
+test("a booking can move over its own hold, but not onto the pro's other job or another price", async () => {
+  const bookingId = await world.assigned(bea);
+  await world.assigned(bea, {scheduledAt: at('Sun 10:00')});
+  await expect(move(bookingId, 'Sun 13:00')).toBeRefused('proBusy');
+  await expect(move(bookingId, 'Fri 13:00')).toBeRefused('otherPrice');
+  const {free} = await bea.call('bookings', 'proTimes', {bookingId});
+  expect(
+    [at('Fri 13:00'), at('Sat 11:00'), at('Sun 13:00')].map(time => free.includes(time)),
+  ).toEqual([false, true, false]);
+
+  await move(bookingId, 'Sat 11:00');
+  expect((await world.get(paths.provider('liza'))).holds[bookingId]).toEqual({
+    start: at('Sat 11:00'),
+    end: at('Sat 14:00'),
+  });
+  expect(await world.newsFor('liza')).toContain('jobMoved');
+});
+
+test('hair colour with no patch test cannot be moved to within 72 hours', async () => {
+  const answers = {'patch-test': ['not-yet']};
+  const id = await world.assigned(bea, {
+    variantId: 'hair-colour-roots',
+    answers,
+    scheduledAt: at('Tue 10:00'),
+  });
+  await expect(move(id, 'Sun 10:00')).toBeRefused('answerBlocks');
+});
+
+test('a withdrawal opens a round without that pro, with a new door code and the same payment', async () => {
+  await world.pro('rosa');
+  const bookingId = await world.assigned(bea);
+  const code = await doorCode(bookingId);
+  await liza.call('bookings', 'withdraw', {bookingId, reason: 'Fever'});
+  await world.accept(bookingId);
+
+  expect((await world.booking(bookingId)).providerId).toBe('rosa');
+  expect(await doorCode(bookingId)).not.toBe(code);
+  expect(await world.moves()).toEqual(['capture 100000']);
+  await expect(liza.call('bookings', 'step', {bookingId, step: 'setOff'})).toBeRefused('notFound');
+});
+
+test('a withdrawal with under an hour to go asks the customer for a new time, and tells staff', async () => {
+  await world.pro('rosa');
+  const bookingId = await world.assigned(bea);
+  await world.goTo('Sat 09:30');
+  await liza.call('bookings', 'withdraw', {bookingId, reason: 'Flat tyre'});
+  expect(await world.offersTo('rosa')).toEqual([]);
+  expect(await world.openCases()).toMatchObject([{kind: 'lateWithdrawal'}]);
+
+  const choose = time =>
+    bea.call('bookings', 'choose', {
+      bookingId,
+      pro: 'any',
+      scheduledAt: at(time),
+      total: 1000_00,
+      ...attempt(),
+    });
+  await expect(choose('Sat 10:00')).toBeRefused('slotTooSoon');
+  expect(await choose('Sun 10:00')).toEqual({checkoutUrl: null});
+  expect(await world.offersTo('rosa')).toHaveLength(1);
+  expect(await world.openCases()).toEqual([]);
+});
+
+test('a job assigned by hand after its payment went back waits for payment, for 12 hours', async () => {
+  const bookingId = await world.book(bea, {scheduledAt: at('Sun 10:00')});
+  await world.pass(30);
+  await tess.call('staff', 'assign', {bookingId, providerId: 'liza'});
+  expect((await world.booking(bookingId)).due).toMatchObject({
+    amount: 1000_00,
+    deadline: at('Fri 20:30'),
+  });
+  await expect(liza.call('bookings', 'step', {bookingId, step: 'setOff'})).toBeRefused('movedOn');
+  await world.goTo('Fri 20:30');
+  expect((await world.booking(bookingId)).cancellation).toMatchObject({cause: 'unpaid'});
+  expect((await world.get(paths.provider('liza'))).holds).toEqual({});
+});
+
+test('reassigning a paid booking costs nothing, and frees the first pro', async () => {
+  await world.pro('rosa', {available: false});
+  const bookingId = await world.assigned(bea);
+  await tess.call('staff', 'assign', {bookingId, providerId: 'rosa'});
+  expect(await world.booking(bookingId)).toMatchObject({providerId: 'rosa', due: null});
+  expect((await world.get(paths.provider('liza'))).holds).toEqual({});
+  expect(await world.newsFor('liza')).toContain('jobTakenAway');
+});
+
+test('a request for help, sent twice, reaches staff once', async () => {
+  const request = {bookingId: await world.assigned(bea), requestId: 'r', message: 'No parking'};
+  await liza.call('bookings', 'askForHelp', request);
+  await liza.call('bookings', 'askForHelp', request);
+  expect(await world.openCases()).toMatchObject([
+    {kind: 'help', raisedBy: 'liza', message: 'No parking'},
+  ]);
+});

@@ -1,0 +1,147 @@
+import {attempt} from '../../dev/sample/jobs';
+import {freshWorld} from '../support/serverWorld';
+import {at} from '../support/world';
+
+const world = freshWorld();
+let bea;
+beforeEach(async () => {
+  bea = await world.customer();
+});
+
+const offeredTo = async id => (await world.booking(id)).round?.offer?.providerId ?? null;
+const massage = time => ({variantId: 'massage-swedish-60', scheduledAt: at(time)});
+
+test('offers go by score and then by distance, and three declines leave the booking unmatched', async () => {
+  await Promise.all([
+    world.pro('perfect-once', {rating: [5, 1]}),
+    world.pro('far', {rating: [4.5, 100], homeLat: 14.7}),
+    world.pro('near', {rating: [4.5, 100]}),
+    world.pro('new'),
+  ]);
+  const id = await world.book(bea, {method: 'card'});
+  const order = [];
+  while (await offeredTo(id)) {
+    order.push(await offeredTo(id));
+    await world.decline(id);
+  }
+  expect(order).toEqual(['near', 'far', 'perfect-once']);
+  expect((await world.booking(id)).status).toBe('unmatched');
+  expect(await world.moves()).toEqual(['hold 100000', 'release 100000']);
+  expect(await world.openCases()).toMatchObject([{kind: 'unmatched'}]);
+});
+
+test('the nearest of many equally scored pros wins, whichever page they are on', async () => {
+  const far = Array.from({length: 20}, (_, n) => world.pro(`pro-${n + 10}`, {homeLat: 14.7}));
+  await Promise.all([...far, world.pro('pro-19-near')]);
+  expect(await offeredTo(await world.book(bea))).toBe('pro-19-near');
+});
+
+test.each([
+  ['unverified', {verified: false}],
+  ['switched off', {available: false}],
+  ['in another trade', {categoryIds: ['nails']}],
+  ['without a health check on the day', {healthCheckExpiresAt: '2027-01-08'}],
+  ['on a day off', {daysOff: ['2027-01-09']}],
+  ['whose hours end before the job does', {hours: Array(7).fill({from: 480, to: 630})}],
+  ['who would travel too far', {travelKm: 1}],
+  ['not of the gender asked for', {gender: 'man'}],
+])('a pro %s is passed over', async (_, details) => {
+  await Promise.all([
+    world.pro('best', {rating: [5, 50], ...details}),
+    world.pro('fits', {healthCheckExpiresAt: '2027-01-09'}),
+  ]);
+  const id = await world.book(bea, {...massage('Sat 10:00'), answers: {therapist: ['woman']}});
+  expect(await offeredTo(id)).toBe('fits');
+});
+
+test.each([
+  ['11:00', 'liza'],
+  ['12:00', null],
+  ['15:00', null],
+  ['16:00', 'liza'],
+])('beside a job from 13:00 to 15:00, an hour at %s is offered to %s', async (time, pro) => {
+  await world.pro();
+  await world.assigned(bea, {variantId: 'cleaning-regular-studio', scheduledAt: at('Sat 13:00')});
+  const ask = {categoryId: 'massage', variantId: 'massage-swedish-60', addOnIds: [], gender: null};
+  const {taken} = await bea.call('bookings', 'takenSlots', {
+    ...ask,
+    firstDay: '2027-01-09',
+    days: 1,
+  });
+  expect(taken.includes(at(`Sat ${time}`))).toBe(pro === null);
+  expect(await offeredTo(await world.book(bea, massage(`Sat ${time}`)))).toBe(pro);
+});
+
+test('an offer cannot be accepted after 10 minutes, even before its timer has run', async () => {
+  await Promise.all([world.pro('liza', {rating: [5, 9]}), world.pro('rosa')]);
+  const id = await world.book(bea);
+  await world.clock.set(at('Fri 08:10'));
+  await expect(world.accept(id)).toBeRefused('offerExpired');
+  await world.pass(0);
+  expect(await offeredTo(id)).toBe('rosa');
+  expect(await world.offersTo('liza')).toMatchObject([{status: 'expired'}]);
+});
+
+test('with nobody free, matching tries each minute, and no offer outlives the 30 minutes', async () => {
+  const id = await world.book(bea);
+  await world.pass(24);
+  await world.pro();
+  await world.pass(1);
+  expect(await world.offersTo('liza')).toMatchObject([{expiresAt: at('Fri 08:30')}]);
+  await world.pass(5);
+  expect((await world.booking(id)).status).toBe('unmatched');
+});
+
+test('an unmatched booking can take another time and be paid again, or lapses at its start', async () => {
+  const [bookingId, left] = [await world.book(bea), await world.book(bea)];
+  await world.pass(30);
+  await world.pro();
+  const choice = {bookingId, pro: 'any', scheduledAt: at('Sun 10:00'), total: 1000_00};
+  const page = await bea.call('bookings', 'choose', {...choice, ...attempt()});
+  expect((await world.booking(bookingId)).status).toBe('requested');
+  await world.checkOut(page);
+  await world.accept(bookingId);
+
+  await world.goTo('Sat 10:00');
+  expect((await world.booking(left)).cancellation).toMatchObject({cause: 'noPro'});
+  expect(await world.openCases()).toEqual([]);
+});
+
+test('two bookings matched at the same instant never share the one pro', async () => {
+  const [ana] = await Promise.all([world.customer('ana'), world.pro()]);
+  const pages = await Promise.all(
+    [bea, ana].map(customer => world.submit(customer, {method: 'card'})),
+  );
+  await Promise.all(pages.map(page => world.checkOut(page)));
+
+  const offers = await world.offersTo('liza');
+  expect(offers).toHaveLength(1);
+  await world.accept(offers[0].bookingId);
+  await world.pass(30);
+  const {bookingId: other} = pages.find(({bookingId}) => bookingId !== offers[0].bookingId);
+  expect(await world.openCases()).toMatchObject([{kind: 'unmatched', bookingId: other}]);
+  expect(await world.payments(other)).toMatchObject([
+    {status: 'refunded', gatewayState: 'released'},
+  ]);
+});
+
+test("staff cannot assign over a pro's offer, before, during or after its acceptance", async () => {
+  const tess = await world.staff();
+  const stuck = await world.book(bea, massage('Sat 15:00'));
+  await world.pass(30);
+  await world.pro();
+  const offered = await world.book(bea, {
+    variantId: 'cleaning-regular-studio',
+    scheduledAt: at('Sat 14:00'),
+  });
+  const refused = () =>
+    expect(tess.call('staff', 'assign', {bookingId: stuck, providerId: 'liza'})).toBeRefused(
+      'proBusy',
+    );
+
+  await refused();
+  await Promise.all([refused(), world.accept(offered)]);
+  await refused();
+  expect((await world.booking(offered)).providerId).toBe('liza');
+  expect(await world.openCases()).toMatchObject([{bookingId: stuck}]);
+});
