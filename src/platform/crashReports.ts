@@ -20,8 +20,10 @@ const scrubText = (text: string | undefined) =>
 function scrubEvent(event: ErrorEvent): ErrorEvent {
   const {user, breadcrumbs, request, extra, logentry, transaction, server_name, ...kept} = event;
   const {app, os, device: {name, ...device} = {}} = event.contexts ?? {};
+  const browser = request?.headers?.['User-Agent'];
   return {
     ...kept,
+    request: browser ? {headers: {'User-Agent': browser}} : undefined,
     contexts: {app, os, device},
     message: scrubText(event.message),
     exception: event.exception && {

@@ -38,7 +38,10 @@ test('a report keeps the stack and the kind of device, and nothing about the per
     release: '1.0',
     exception: {values: [error]},
     user: {id: 'ana', ip_address: '203.0.113.5'},
-    request: {url: 'https://app.example.ph/invite/ABCDEFGH'},
+    request: {
+      url: 'https://app.example.ph/invite/ABCDEFGH',
+      headers: {'User-Agent': 'Safari', Referer: 'https://pay.example.ph/1'},
+    },
     transaction: '/booking/abc',
     extra: {address: 'Acacia Tower'},
     breadcrumbs: [{category: 'touch', message: 'Call Ana R.'}],
@@ -51,6 +54,7 @@ test('a report keeps the stack and the kind of device, and nothing about the per
   expect(report).toEqual({
     release: '1.0',
     exception: {values: [error]},
+    request: {headers: {'User-Agent': 'Safari'}},
     contexts: {os: {name: 'iOS'}, device: {model: 'iPhone15,2'}},
   });
 });
