@@ -1,6 +1,6 @@
-import {logger} from 'firebase-functions/logger';
 import * as z from 'zod';
 import type {Point} from '../../../domain/model/address';
+import {logFailure} from '../core/log';
 
 /** Someone is typing, and the gazetteer's answer is waiting behind this one. */
 const PATIENCE_MS = 2000;
@@ -36,10 +36,10 @@ async function ask<Reply>(
     const response = await fetch(`${server.replace(/\/$/, '')}/${path}?${params}`, {
       signal: AbortSignal.timeout(PATIENCE_MS),
     });
-    if (!response.ok) throw new Error(`HTTP ${response.status}`);
+    if (!response.ok) throw Object.assign(new Error('Refused'), {code: response.status});
     return schema.parse(await response.json());
   } catch (error) {
-    logger.warn(`Nominatim's ${path} failed`, {reason: String(error)});
+    logFailure('Nominatim failed', {path}, error);
     return null;
   }
 }

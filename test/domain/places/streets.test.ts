@@ -1,15 +1,17 @@
 import {once} from 'node:events';
 import {createServer} from 'node:http';
-import {logger} from 'firebase-functions/logger';
+import {write as log} from 'firebase-functions/logger';
 import {findPlace} from '../../../functions/src/places/gazetteer';
 import {describePin, searchPlaces} from '../../../functions/src/places/lookup';
+
+jest.mock('firebase-functions/logger');
 
 const IN_POBLACION = {lat: 14.564, lng: 121.029};
 const place = (lat, lon, address) => ({lat: `${lat}`, lon: `${lon}`, address});
 const KALAYAAN_MAKATI = place(14.564, 121.029, {road: 'Kalayaan Avenue', city: 'Makati'});
 const KALAYAAN_QC = place(14.643, 121.053, {road: 'Kalayaan Avenue', city: 'Quezon City'});
 
-let nominatim, requests, respond, warnings;
+let nominatim, requests, respond;
 const replyWith = body => (respond = response => response.end(JSON.stringify(body)));
 const server = createServer((request, response) => {
   const {pathname, searchParams} = new URL(request.url, nominatim);
@@ -24,7 +26,7 @@ beforeAll(async () => {
 beforeEach(() => {
   requests = [];
   replyWith([]);
-  warnings = jest.spyOn(logger, 'warn').mockClear().mockReturnValue();
+  jest.clearAllMocks();
 });
 afterAll(() => server.close().closeAllConnections());
 
@@ -89,7 +91,7 @@ test('a pin is described by its district and street', async () => {
 test('a pin with no known street is no failure', async () => {
   replyWith({error: 'Unable to geocode'});
   expect(await describePin(IN_POBLACION, nominatim)).toEqual({area: 'Poblacion', street: null});
-  expect(warnings).not.toHaveBeenCalled();
+  expect(log).not.toHaveBeenCalled();
 });
 
 test.each([
@@ -111,5 +113,6 @@ test.each([
   expect(
     await Promise.all([searchPlaces(text, nominatim), describePin(IN_POBLACION, nominatim)]),
   ).toEqual([findPlace(text), {area: 'Poblacion', street: null}]);
-  expect(warnings).toHaveBeenCalledTimes(2);
+  expect(log).toHaveBeenCalledTimes(2);
+  expect(JSON.stringify(log.mock.calls)).not.toContain('Kalayaan');
 });
