@@ -1,0 +1,27 @@
+import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
+import {TYPE, useTheme, type Colour} from '../theme';
+
+interface Props extends TextProps {
+  kind?: keyof typeof TYPE;
+  colour?: Colour;
+  align?: 'center' | 'right';
+  /** Takes the room that is left in its row. */
+  grow?: boolean;
+}
+
+export function Text({kind = 'body', colour = 'text', align, grow, style, ...rest}: Props) {
+  const color = useTheme().colours[colour];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={1.6}
+      {...rest}
+      style={[kinds[kind], grow ? styles.grow : styles.shrink, {color, textAlign: align}, style]}
+    />
+  );
+}
+
+/** The small grey line under or beside something. */
+export const Caption = (props: Props) => <Text kind="caption" colour="muted" {...props} />;
+
+const kinds = StyleSheet.create(TYPE);
+const styles = StyleSheet.create({grow: {flex: 1}, shrink: {flexShrink: 1}});
