@@ -10,7 +10,7 @@ import {HOUR} from './time';
 /** By question id: the ids of the chosen options, or the text typed. Defaults may be left out. */
 export const answersSchema = z.record(
   idSchema,
-  z.union([z.string().max(MAX_ANSWER_LENGTH), z.array(idSchema).max(20)]),
+  z.union([z.string().trim().max(MAX_ANSWER_LENGTH), z.array(idSchema).max(20)]),
 );
 export type Answers = z.infer<typeof answersSchema>;
 

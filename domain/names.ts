@@ -1,19 +1,15 @@
 const SUFFIX = /^(jr|sr|ii|iii|iv)\.?$/i;
 
-const wordsOf = (name: string) =>
-  name
-    .replaceAll(',', ' ')
-    .trim()
-    // "Ma." abbreviates Maria and belongs to the given name that follows it.
-    .replace(/^(ma\.)\s+/i, '$1\u00a0')
-    .split(/[ \t]+/)
-    .filter(word => !SUFFIX.test(word));
+/** "Ma." abbreviates Maria, and is one word with the given name that follows it. */
+const WORD = /(?:^ma\.\s+)?[^\s,]+/gi;
 
-export const firstName = (name: string): string => wordsOf(name)[0] ?? '';
+const wordsOf = (name: string) =>
+  (name.trim().match(WORD) ?? []).filter((word, index) => index === 0 || !SUFFIX.test(word));
+
+export const firstName = (name: string): string => wordsOf(name)[0]?.replace(/\s+/, ' ') ?? '';
 
 /** "Liza M.": all that the other side of a booking learns of a person's name. */
 export function publicName(name: string): string {
-  const [first = '', ...rest] = wordsOf(name);
-  const [initial] = rest.at(-1) ?? '';
-  return initial ? `${first} ${initial.toUpperCase()}.` : first;
+  const [initial] = wordsOf(name).slice(1).at(-1) ?? '';
+  return initial ? `${firstName(name)} ${initial.toUpperCase()}.` : firstName(name);
 }

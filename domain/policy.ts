@@ -27,6 +27,7 @@ export const MAX_REQUEST_PHOTOS = 3;
 export const EDGE_METRES = 500;
 export const MAX_ADDRESS_LENGTH = 200;
 export const MAX_LABEL_LENGTH = 30;
+export const MAX_ADDRESSES = 30;
 
 // Matching
 export const OFFER_LIFE = 10 * MINUTE;

@@ -18,3 +18,13 @@ export class Refusal extends Error {
 export function refuse(code: RefusalCode, params?: RefusalParams): never {
   throw new Refusal(code, params);
 }
+
+/** Runs a rule that may refuse, and hands back the refusal in place of throwing it. */
+export function attempt<T>(rule: () => T): T | Refusal {
+  try {
+    return rule();
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+}

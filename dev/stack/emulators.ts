@@ -8,7 +8,7 @@ import {api} from '../../domain/api';
 import {functionsBuild} from '../../scripts/bundleFunctions';
 import {joinStack} from './environment';
 import {functionUrl, HOST, PROJECT_ID, type StackPorts} from './ports';
-import {busyPort, checkTools, SetupProblem} from './prerequisites';
+import {SetupProblem} from './prerequisites';
 import type {OnExit} from './program';
 
 export interface StackOptions {
@@ -17,9 +17,9 @@ export interface StackOptions {
   config: string;
   /** For logs and the CLI's own settings. */
   scratch: string;
-  /** Left out, only Auth and Firestore start. */
+  /** It is rebuilt as it is edited. Left out, only Auth and Firestore start. */
   functionsEntry?: string;
-  /** Where data is kept between runs. Given that, the functions also rebuild as they are edited. */
+  /** Where data is kept between runs. */
   data?: string;
 }
 
@@ -44,21 +44,18 @@ function quietCli({ports, scratch}: StackOptions): NodeJS.ProcessEnv {
   };
 }
 
-async function buildFunctions({config, functionsEntry, data}: StackOptions, onExit: OnExit) {
+async function buildFunctions({config, functionsEntry}: StackOptions, onExit: OnExit) {
   if (!functionsEntry) return;
   const outfile = join(dirname(config), 'dev/functions/lib/index.js');
   const bundler = await context(functionsBuild(functionsEntry, outfile));
   onExit(() => bundler.dispose());
   await bundler.rebuild();
-  if (data) await bundler.watch();
+  await bundler.watch();
 }
 
 /** Starts the emulators, and returns once each of them, and each function's worker, answers. */
 export async function startEmulators(options: StackOptions, onExit: OnExit): Promise<void> {
   const {ports, config, scratch, functionsEntry, data} = options;
-  checkTools();
-  const busy = await busyPort(ports);
-  if (busy) throw new SetupProblem(`Port ${busy} is in use. Stop what is on it, then try again.`);
   await buildFunctions(options, onExit);
   joinStack(ports);
 

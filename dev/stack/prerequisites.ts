@@ -11,10 +11,12 @@ const TOOLS = {
   firebase: 'The Firebase CLI is missing. Install it with: npm install -g firebase-tools@14.27.0',
 };
 
-export function checkTools(): void {
+export async function checkSetup(ports: StackPorts): Promise<void> {
   for (const [tool, advice] of Object.entries(TOOLS)) {
     if (!which.sync(tool, {nothrow: true})) throw new SetupProblem(advice);
   }
+  const busy = await busyPort(ports);
+  if (busy) throw new SetupProblem(`Port ${busy} is in use. Stop what is on it, then try again.`);
 }
 
 export async function busyPort(ports: StackPorts): Promise<number | null> {

@@ -65,6 +65,7 @@ export function complete(change: Change, staffReason: string | null = null): voi
   const {booking, records, now} = change;
   close(change, 'completed');
   booking.completedAt = now;
+  booking.sanitisedAfter = staffReason === null;
   credit(change, booking.payout, staffReason);
   if (booking.providerId) rememberVisit(change, booking.providerId);
   notify(records, booking.customerId, 'completed', booking, booking.total);

@@ -38,6 +38,7 @@ const blankState = (now: number) =>
     timeline: [{type: 'booked', at: now}],
     createdAt: now,
     completedAt: null,
+    sanitisedAfter: false,
     ratedAt: null,
     round: null,
     withdrawals: [],

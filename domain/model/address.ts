@@ -30,3 +30,9 @@ export const addressSchema = z.object({
 export type Address = z.infer<typeof addressSchema>;
 
 export const localityText = ({city, area}: Locality): string => (area ? `${area}, ${city}` : city);
+
+/** The customer's own words, followed by the area and the city unless those already name them. */
+export function addressText({text, area, city}: Address): string {
+  const unsaid = (name: string | null) => name && !text.toLowerCase().includes(name.toLowerCase());
+  return [text, ...[area, city].filter(unsaid)].join(', ');
+}

@@ -142,6 +142,8 @@ export const bookingSchema = z.object({
   timeline: z.array(timelineEntrySchema),
   createdAt: instantSchema,
   completedAt: instantSchema.nullable(),
+  /** The pro confirmed sanitising their tools afterwards; not so when staff completed the job. */
+  sanitisedAfter: z.boolean(),
   ratedAt: instantSchema.nullable(),
 
   // The lifecycle's own working notes.

@@ -1,10 +1,9 @@
-import {useEffect, useRef} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {dayOf, weekdayOf, daysFrom, weekOf, type Day} from '../../domain/time';
 import {useWords} from '../hooks/useWords';
-import {GUTTER} from '../theme';
 import {Chip} from './Chip';
 import {Row, Section} from './Layout';
+import {Strip} from './Strip';
 import {Caption} from './Text';
 
 interface Props {
@@ -13,48 +12,40 @@ interface Props {
   isOff?: (day: Day) => boolean;
 }
 
-const CELL = 73;
-
-/** A row of days that scrolls sideways, and keeps the chosen one in view. */
-export function DayStrip({days, chosen, now, onPick, isOff}: Props & {chosen: Day | null; now: number}) {
+export function DayStrip({
+  days,
+  chosen,
+  now,
+  onPick,
+  isOff,
+}: Props & {chosen: Day | null; now: number}) {
   const {t, when} = useWords();
-  const strip = useRef<FlatList<Day>>(null);
-  const index = chosen ? days.indexOf(chosen) : 0;
-  const offset = Math.max(0, (index - 2) * CELL);
-  useEffect(() => strip.current?.scrollToOffset({offset, animated: false}), [offset]);
-
   return (
-    <FlatList
-      ref={strip}
-      horizontal
-      role="radiogroup"
-      aria-label={t('common.calendar.title')}
-      showsHorizontalScrollIndicator={false}
-      data={days}
-      keyExtractor={day => day}
-      getItemLayout={(_, at) => ({index: at, length: CELL, offset: at * CELL})}
-      initialNumToRender={Math.max(8, index + 5)}
-      windowSize={5}
-      onLayout={() => strip.current?.scrollToOffset({offset, animated: false})}
-      style={styles.strip}
-      contentContainerStyle={styles.stripContent}
-      renderItem={({item: day}) => (
+    <Strip label={t('common.calendar.title')} items={days} chosen={chosen} width={62}>
+      {day => (
         <Chip
+          grow
           above={day === dayOf(now) ? when.day(day, now) : when.weekdayShort(day)}
           label={when.dayNumber(day)}
           aria-label={when.day(day)}
           selected={day === chosen}
           disabled={isOff?.(day)}
           onPress={() => onPick(day)}
-          style={styles.day}
+          style={styles.date}
         />
       )}
-    />
+    </Strip>
   );
 }
 
 /** Month grids over a run of consecutive days. With `many`, any number can be chosen. */
-export function Calendar({days, chosen, many, onPick, isOff}: Props & {chosen: Day[]; many?: boolean}) {
+export function Calendar({
+  days,
+  chosen,
+  many,
+  onPick,
+  isOff,
+}: Props & {chosen: Day[]; many?: boolean}) {
   const {when} = useWords();
   const firsts = days.filter((day, index) => index === 0 || day.endsWith('-01'));
 
@@ -62,7 +53,9 @@ export function Calendar({days, chosen, many, onPick, isOff}: Props & {chosen: D
     <Section key={first} title={`${when.month(first)} ${first.slice(0, 4)}`}>
       <Row wrap gap={0}>
         {daysFrom(weekOf(first), 7).map(day => (
-          <Caption key={day} aria-hidden align="center" style={styles.cell}>{when.weekdayShort(day)}</Caption>
+          <Caption key={day} aria-hidden align="center" style={styles.cell}>
+            {when.weekdayShort(day)}
+          </Caption>
         ))}
         <View style={{width: `${weekdayOf(first) * SEVENTH}%`}} />
         {days
@@ -88,9 +81,6 @@ export function Calendar({days, chosen, many, onPick, isOff}: Props & {chosen: D
 const SEVENTH = 14.28;
 
 const styles = StyleSheet.create({
-  strip: {flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER, marginVertical: -4},
-  stripContent: {paddingHorizontal: GUTTER - 4, paddingVertical: 4},
-  day: {width: CELL - 8, marginHorizontal: 4, paddingHorizontal: 0},
   cell: {width: `${SEVENTH}%`, padding: 2},
   date: {minWidth: 0, paddingHorizontal: 0},
 });

@@ -1,0 +1,99 @@
+import {useMemo} from 'react';
+import {questionsFor, type Answers} from '../../domain/answers';
+import type {Category, Variant} from '../../domain/model/catalogue';
+import {addOnsFor, liveVariant, priceOf, serviceFrom} from '../../domain/pricing';
+import {sameDayKind, slotsOn} from '../../domain/slots';
+import {dayOf} from '../../domain/time';
+import {draftPhotos, drafts, type Draft} from '../store/drafts';
+import {newRequestId} from './useAction';
+import {useCategory} from './useCatalogue';
+import type {Loading} from './useLive';
+import {useNow} from './useNow';
+
+const BLANK = {
+  requestId: '',
+  addOnIds: [],
+  sameDay: false,
+  answers: {},
+  day: null,
+  scheduledAt: null,
+  notes: '',
+};
+
+/** Leaves out the add-ons and answers that don't apply to a variant. */
+export function fitTo(
+  category: Category,
+  variant: Variant,
+  from: {addOnIds: string[]; answers: Answers},
+) {
+  const asked = questionsFor(category, variant.id).map(({id}) => id);
+  return {
+    variantId: variant.id,
+    addOnIds: addOnsFor(category, variant).flatMap(({id}) =>
+      from.addOnIds.includes(id) ? id : [],
+    ),
+    answers: Object.fromEntries(Object.entries(from.answers).filter(([id]) => asked.includes(id))),
+  };
+}
+
+/** A changed order is a new request, so each save renews its id. */
+export const saveDraft = (categoryId: string, draft: Partial<Draft> & {variantId: string}): void =>
+  drafts.update(all => ({...all, [categoryId]: {...BLANK, ...draft, requestId: newRequestId()}}));
+
+export function dropDraft(categoryId: string): void {
+  drafts.update(all => ({...all, [categoryId]: undefined}));
+  draftPhotos.update(all => ({...all, [categoryId]: undefined}));
+}
+
+function orderOf(category: Category, saved: Draft | undefined, photos: string[], now: number) {
+  const variant = [
+    saved?.variantId,
+    category.defaultVariantId,
+    ...category.variants.map(({id}) => id),
+  ]
+    .map(id => id && liveVariant(category, id))
+    .find(Boolean);
+  if (!variant) return null;
+
+  const draft: Draft = {...BLANK, ...saved, ...fitTo(category, variant, saved ?? BLANK)};
+  const service = serviceFrom(category, draft);
+  const kind = sameDayKind(category, service);
+  const todayOpen = kind === 'visit' && slotsOn(category, service, dayOf(now), now).length > 0;
+  const sameDay =
+    kind === 'visit' ? todayOpen && draft.day === dayOf(now) : !!kind && draft.sameDay;
+  const retired = saved && saved.variantId !== variant.id;
+  const lostAddOn = saved && saved.addOnIds.length > draft.addOnIds.length;
+
+  return {
+    ...{category, variant, service, draft, photos, sameDay, now},
+    /** Which same-day toggle to show, if any. */
+    sameDayOffer: kind === 'visit' && !todayOpen ? null : kind,
+    price: priceOf(service, {sameDay}),
+    /** What the catalogue has taken out of the draft since the customer last touched it. */
+    stale: retired ? ('variantRetired' as const) : lostAddOn ? ('addOnUnavailable' as const) : null,
+    edit(change: Partial<Draft>) {
+      const next = {...draft, ...change};
+      saveDraft(category.id, {
+        ...next,
+        ...fitTo(category, liveVariant(category, next.variantId) ?? variant, next),
+      });
+    },
+    setPhotos: (next: string[]) => draftPhotos.update(all => ({...all, [category.id]: next})),
+  };
+}
+
+export type Order = NonNullable<ReturnType<typeof orderOf>>;
+
+/** A category's draft, read against today's catalogue and clock. Null if nothing there is offered. */
+export function useOrder(categoryId: string): Loading<Order | null> {
+  const now = useNow();
+  const {data: category, ...loading} = useCategory(categoryId);
+  const saved = drafts.useStore(({value}) => value[categoryId]);
+  const ready = drafts.useStore(store => store.ready);
+  const photos = draftPhotos.useStore(({value}) => value[categoryId]);
+  const data = useMemo(
+    () => (ready ? category && orderOf(category, saved, photos ?? [], now) : undefined),
+    [ready, category, saved, photos, now],
+  );
+  return {...loading, data};
+}

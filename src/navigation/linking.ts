@@ -1,0 +1,34 @@
+import {getStateFromPath, type LinkingOptions} from '@react-navigation/native';
+import {APP_SCHEME} from '../../domain/links';
+import type {Role} from '../../domain/model/user';
+import {platform} from '../platform/current';
+import type {Params} from './routes';
+import {AUTH_LINKS} from './routes/auth';
+import {CUSTOMER_LINKS} from './routes/customer';
+import {PRO_LINKS} from './routes/pro';
+import {STAFF_LINKS} from './routes/staff';
+
+export type Audience = Role | 'signedOut';
+
+const LINKS = {signedOut: AUTH_LINKS, customer: CUSTOMER_LINKS, pro: PRO_LINKS, staff: STAFF_LINKS};
+
+/** A link that was opened while signed out, and that leads behind the sign-in. */
+let waitingPath: string | null = null;
+
+export const linkingFor = (audience: Audience): LinkingOptions<Params> => ({
+  prefixes: [APP_SCHEME, platform().webUrl],
+  config: LINKS[audience],
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(path, config);
+    if (!state && audience === 'signedOut') waitingPath = path;
+    return state;
+  },
+});
+
+/** Where a waiting link leads, now that someone has signed in. It is followed once. */
+export function takeWaitingState(audience: Audience) {
+  if (audience === 'signedOut' || !waitingPath) return undefined;
+  const state = getStateFromPath(waitingPath, LINKS[audience]);
+  waitingPath = null;
+  return state;
+}

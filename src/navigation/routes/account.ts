@@ -1,0 +1,3 @@
+export type AccountParams = {Settings: undefined};
+
+export const ACCOUNT_PATHS = {Settings: 'settings'};

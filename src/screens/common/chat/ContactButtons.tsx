@@ -1,0 +1,3 @@
+import type {Booking} from '../../../../domain/model/booking';
+
+export const ContactButtons = (_: {booking: Booking}) => null;

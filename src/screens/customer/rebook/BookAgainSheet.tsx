@@ -1,0 +1,98 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useState} from 'react';
+import {questionsFor} from '../../../../domain/answers';
+import {canBeAsked} from '../../../../domain/matching';
+import type {Booking} from '../../../../domain/model/booking';
+import {Column, Loaded, ProAvatar, RatingLine, Row, Sheet, Text} from '../../../components';
+import {useBookAgain} from '../../../hooks/useBookAgain';
+import {useProCard} from '../../../hooks/useProCard';
+import {useWords} from '../../../hooks/useWords';
+import {AddressList} from '../order/AddressChoice';
+import {HealthSheet} from '../order/HealthSheet';
+import {FavouriteHeart} from '../pros/FavouriteHeart';
+import {CannotRebook} from './CannotRebook';
+import {RebookDetailsSheet} from './RebookDetailsSheet';
+import {RebookFooter, RebookForm, type Page} from './RebookForm';
+import {useRebookWords} from './useRebookWords';
+
+export function BookAgainSheet({source, onClose}: {source: Booking; onClose: () => void}) {
+  const {t} = useWords();
+  const [page, setPage] = useState<Page | null>(null);
+  const again = useBookAgain(source, onClose);
+  const card = useProCard(source.providerId).data;
+  const terms = again.terms.data;
+  const {name, first} = useRebookWords(source, terms);
+  const offered = terms?.standing === 'retired' ? undefined : terms;
+  const open = offered && canBeAsked(offered.standing) ? offered : undefined;
+  const back = () => setPage(null);
+
+  // It steps aside, keeping its choices, while a new address is being added.
+  if (!useIsFocused()) return null;
+
+  if (page === 'details') return <RebookDetailsSheet again={again} onClose={back} />;
+  if (page === 'address') {
+    const choose = (addressId: string) => {
+      again.change({addressId});
+      back();
+    };
+    return (
+      <Sheet title={t('booking.address.title')} onClose={back}>
+        <AddressList chosen={again.address} onChoose={choose} />
+      </Sheet>
+    );
+  }
+
+  const health = open
+    ? questionsFor(open.category, open.variant.id).filter(question => question.health)
+    : [];
+  if (page === 'health' && open) {
+    return (
+      <HealthSheet
+        questions={health}
+        service={open.service}
+        answers={again.answers}
+        progress={again.submit}
+        onChange={answers => again.change({answers})}
+        onDone={answers => again.pay(open, answers).then(booked => booked || back())}
+        onClose={back}
+      />
+    );
+  }
+
+  const title = t('rebook.title', {name: first});
+  const header = (
+    <Row gap={10}>
+      <ProAvatar id={source.providerId} name={name} size={52} />
+      <Column grow>
+        <Text kind="heading" role="heading" aria-level={2}>
+          {title}
+        </Text>
+        {card && (
+          <RatingLine pro={card} more={offered && t('rebook.visits', {count: offered.visits})} />
+        )}
+      </Column>
+      {card && <FavouriteHeart providerId={card.id} />}
+    </Row>
+  );
+  const footer = open && (
+    <RebookFooter
+      again={again}
+      terms={open}
+      onPay={() => (health.length > 0 ? setPage('health') : again.pay(open))}
+    />
+  );
+
+  return (
+    <Sheet title={title} header={header} footer={footer} onClose={onClose}>
+      <Loaded from={again.terms}>
+        {loaded =>
+          open ? (
+            <RebookForm again={again} terms={open} onPage={setPage} />
+          ) : (
+            <CannotRebook again={again} terms={loaded} onPage={setPage} onClose={onClose} />
+          )
+        }
+      </Loaded>
+    </Sheet>
+  );
+}
