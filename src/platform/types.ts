@@ -97,6 +97,7 @@ export interface Platform {
   openMicrophone(): Promise<Microphone | 'refused' | 'unavailable'>;
   share(text: string): Promise<'shared' | 'copied' | 'cancelled'>;
   saveCsv(name: string, text: string): Promise<void>;
+  /** Resolves once the app can be used again: at once on a phone, and on coming back in a browser. */
   openCheckout(url: string): Promise<void>;
   /** Hands a point, or an address's text, to the maps app. */
   openDirections(destination: Point | string): Promise<void>;

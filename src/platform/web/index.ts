@@ -3,6 +3,7 @@ import type {Settings} from '../../config/settings';
 import {googleDirections} from '../directions';
 import {connectFirebase} from '../firebase';
 import type {Platform} from '../types';
+import {openCheckout} from './checkout';
 import {chime} from './chime';
 import {startCrashReports} from './crashes';
 import {Glyph} from './Glyph';
@@ -30,7 +31,7 @@ export function createWebPlatform(
       ),
     share,
     saveCsv,
-    openCheckout: async url => location.assign(url),
+    openCheckout,
     async openDirections(destination) {
       window.open(googleDirections(destination), '_blank', 'noreferrer');
     },
