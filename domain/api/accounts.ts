@@ -5,7 +5,14 @@ import {nameSchema, type Role} from '../model/user';
 import {MAX_NAME_LENGTH} from '../policy';
 import {action} from './action';
 
-export const ACCOUNT_REFUSALS = [] as const;
+export const ACCOUNT_REFUSALS = [
+  'badPhone',
+  'badEmail',
+  'alreadyInvited',
+  'alreadyJoined',
+  'inviteeHasBooked',
+  'lastStaff',
+] as const;
 
 export const accountActions = {
   /** Which outside services this server has. The app offers no way in that is not set up. */

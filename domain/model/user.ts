@@ -2,6 +2,7 @@ import * as z from 'zod';
 import {languageSchema} from '../language';
 import {MAX_NAME_LENGTH} from '../policy';
 import {idSchema, instantSchema} from './basics';
+import type {Contact} from './contact';
 
 export const roleSchema = z.enum(['customer', 'pro', 'staff']);
 export type Role = z.infer<typeof roleSchema>;
@@ -29,3 +30,9 @@ export const userSchema = z.object({
   deletedAt: instantSchema.nullable(),
 });
 export type User = z.infer<typeof userSchema>;
+
+/** The phone and the e-mail that this user has proved by code. */
+export const provedContacts = ({phone, email, emailProved}: User): Contact[] => [
+  ...(phone ? [{kind: 'phone', value: phone} as const] : []),
+  ...(email && emailProved ? [{kind: 'email', value: email} as const] : []),
+];

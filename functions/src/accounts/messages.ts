@@ -1,0 +1,25 @@
+/** What the server says about accounts, by SMS and by mail. */
+import type {Wording} from '../../../domain/language';
+import type {Invitation} from '../../../domain/model/invitation';
+
+const INVITED_AS: Record<Invitation['role'], Wording> = {
+  pro: {en: 'a pro', fil: 'pro'},
+  staff: {en: 'staff', fil: 'staff'},
+};
+
+/** An invitee has no account, and so no language yet: the mail speaks both. */
+export function invitationMessage({role}: Invitation, webUrl?: string) {
+  const {en, fil} = INVITED_AS[role];
+  const heading = `You are invited to join Ginhawa as ${en}`;
+  return {
+    sms: `${heading}. Sign in with this number. Mag-sign in gamit ang numerong ito. ${webUrl ?? ''}`.trim(),
+    language: 'en' as const,
+    subject: heading,
+    heading,
+    paragraphs: [
+      'Open Ginhawa, enter this e-mail address, and choose “E-mail me a code”.',
+      `Iniimbitahan kang sumali sa Ginhawa bilang ${fil}. Buksan ang Ginhawa, ilagay ang e-mail na ito, at piliin ang “I-e-mail sa akin ang code”.`,
+    ],
+    button: webUrl ? {label: 'Open Ginhawa', url: webUrl} : undefined,
+  };
+}
