@@ -8,6 +8,8 @@ import {reasonSchema} from './bookings';
 
 export interface Candidate extends Omit<ProCard, 'photo'> {
   distanceKm: number | null;
+  /** Other jobs and offers that they hold on the booking's day. */
+  jobsThatDay: number;
   obstacles: Obstacle[];
   /** Staff may override the toggle, hours and travel distance, and nothing else. */
   assignable: boolean;

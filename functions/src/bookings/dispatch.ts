@@ -5,6 +5,7 @@ import {isPreference, kmFromHome, obstaclesOf, ranked} from '../../../domain/mat
 import {cardFieldsOf, type Provider} from '../../../domain/model/provider';
 import {paths} from '../../../domain/paths';
 import {refuse} from '../../../domain/refusal';
+import {dayOf} from '../../../domain/time';
 import type {Context, Handlers} from '../core/context';
 import {read} from '../core/store';
 import {readJob} from '../matching/search';
@@ -26,13 +27,20 @@ async function candidates(
   const tier = ({assignable, obstacles}: Candidate) =>
     assignable ? Math.sign(obstacles.length) : 2;
 
+  const jobsThatDay = ({holds}: Provider) =>
+    Object.entries(holds).filter(
+      ([id, {start}]) => id !== bookingId && dayOf(start) === booking.day,
+    ).length;
+
   return ranked(pros, job.point)
+    .filter(({id}) => id !== booking.providerId)
     .map(pro => {
       const obstacles = obstaclesOf(pro, job);
       const distanceKm = kmFromHome(pro, job.point);
       return {
         ...cardFieldsOf(pro),
         distanceKm,
+        jobsThatDay: jobsThatDay(pro),
         obstacles,
         assignable: obstacles.every(isPreference),
       };
