@@ -1,6 +1,4 @@
-import {booleanPointInPolygon} from '@turf/boolean-point-in-polygon';
-import type {MultiPolygon} from 'geojson';
-import {metresToBorder} from './geo/border';
+import {holds, metresToBorder} from './geo/border';
 import {AREA_SHAPE, CITY_SHAPES} from './geo/outline';
 import type {Point} from './model/address';
 import {EDGE_METRES} from './policy';
@@ -14,8 +12,6 @@ export interface PinLocation {
   /** A suggestion for the customer to confirm. A pin beyond the line has none. */
   city?: string;
 }
-
-const holds = (shape: MultiPolygon, {lat, lng}: Point) => booleanPointInPolygon([lng, lat], shape);
 
 /** The Metro Manila cities that a pin could be in, nearest first. */
 export const citiesNear = (point: Point): string[] =>

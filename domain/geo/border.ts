@@ -1,10 +1,14 @@
+import {booleanPointInPolygon} from '@turf/boolean-point-in-polygon';
 import type {MultiPolygon} from 'geojson';
 import type {Point} from '../model/address';
 
-const METRES_NORTH_PER_DEGREE = 111_195;
+export const METRES_NORTH_PER_DEGREE = 111_195;
 const MANILA_LATITUDE = 14.6;
-const METRES_EAST_PER_DEGREE =
+export const METRES_EAST_PER_DEGREE =
   METRES_NORTH_PER_DEGREE * Math.cos((MANILA_LATITUDE * Math.PI) / 180);
+
+export const holds = (shape: MultiPolygon, {lat, lng}: Point): boolean =>
+  booleanPointInPolygon([lng, lat], shape);
 
 /**
  * How far a point is from a shape's border, on either side. It takes Manila as flat, which is out
