@@ -1,0 +1,59 @@
+/** A pro's jobs as the places they must be, in order. */
+import {PRO_STEPS, type ProStep} from '../api/bookings';
+import {phaseOf, type Phase} from '../lifecycle/phase';
+import {fitsPhase} from '../lifecycle/transitions';
+import type {Booking} from '../model/booking';
+import {SET_OFF_LEAD, START_LEAD} from '../policy';
+import {dayOf, type Day} from '../time';
+
+/** A job is one stop, or two where things are collected and brought back. */
+export interface Stop {
+  id: string;
+  kind: 'visit' | 'return';
+  job: Booking;
+  /** A visit's start, or a return's deadline. */
+  at: number;
+  done: boolean;
+}
+
+const COLLECTED: Phase[] = ['collected', 'delivering'];
+const AT_REST: Phase[] = ['assignedUnpaid', 'assigned', 'collected'];
+
+function stopsOfJob(job: Booking): Stop[] {
+  const stop = (kind: Stop['kind'], at: number, done: boolean) => ({
+    id: `${job.id} ${kind}`,
+    kind,
+    job,
+    at,
+    done,
+  });
+  const visit = stop('visit', job.scheduledAt, !job.open || COLLECTED.includes(phaseOf(job)));
+  return job.returnBy === null ? [visit] : [visit, stop('return', job.returnBy, !job.open)];
+}
+
+export const stopsOf = (jobs: Booking[]): Stop[] =>
+  jobs
+    .filter(({status}) => status !== 'cancelled')
+    .flatMap(stopsOfJob)
+    .sort((a, b) => a.at - b.at);
+
+/** What is left over from earlier days counts as today's, so that it never drops out of sight. */
+export const dayOfStop = ({at, done}: Stop, now: number): Day =>
+  dayOf(done ? at : Math.max(at, now));
+
+export const stopsOn = (stops: Stop[], day: Day, now: number): Stop[] =>
+  stops.filter(stop => dayOfStop(stop, now) === day);
+
+export const isUnderWay = ({job, done}: Stop): boolean => !done && !AT_REST.includes(phaseOf(job));
+
+/** The first stop that the pro has yet to leave for. */
+export const nextStop = (stops: Stop[]): Stop | undefined =>
+  stops.find(stop => !stop.done && !isUnderWay(stop));
+
+/** Undefined while the job waits for a price or a payment, and once it has ended. */
+export const nextStep = (job: Booking): ProStep | undefined =>
+  PRO_STEPS.find(step => fitsPhase(job, step));
+
+/** For the two steps that can be too early. */
+export const opensAt = ({scheduledAt}: Booking, step: ProStep): number =>
+  scheduledAt - (step === 'setOff' ? SET_OFF_LEAD : START_LEAD);

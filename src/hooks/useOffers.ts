@@ -1,0 +1,51 @@
+import {useEffect, useRef, useSyncExternalStore} from 'react';
+import type {Input} from '../../domain/api';
+import {Refusal} from '../../domain/refusal';
+import {SECOND} from '../../domain/time';
+import {platform} from '../platform/current';
+import {call} from '../services/api';
+import {serverNow} from '../services/clock';
+import {openOffersFeed} from '../services/pro';
+import {usePreferences} from '../store/preferences';
+import {useOfferDesk} from '../store/pro';
+import {useAction} from './useAction';
+import {mapLoading, useLive} from './useLive';
+import {useUser} from './useUser';
+import {useWords} from './useWords';
+
+function eachSecond(check: () => void) {
+  const timer = setInterval(check, SECOND);
+  return () => clearInterval(timer);
+}
+const never = () => () => {};
+
+/** Open offers, the most urgent first. One that runs out goes at once, ahead of the server's timer. */
+export function useOffers() {
+  const offers = useLive(openOffersFeed(useUser().id));
+  const expired = useSyncExternalStore(
+    offers.data?.length ? eachSecond : never,
+    () => offers.data?.filter(({expiresAt}) => expiresAt <= serverNow()).length,
+  );
+  return mapLoading(offers, all => all.slice(expired));
+}
+
+/** A refusal goes to the offer desk, since the offer's own card may no longer be there to show it. */
+export function useAccept(onWon: () => void) {
+  const {explain} = useWords();
+  return useAction((offer: Input<'bookings', 'accept'>) =>
+    call('bookings', 'accept', offer).then(onWon, (error: unknown) => {
+      if (!(error instanceof Refusal)) throw error;
+      useOfferDesk.setState({lostBecause: explain(error)});
+    }),
+  );
+}
+
+/** Sounds and vibrates when something new joins the list, unless the pro has muted it. */
+export function useChime(items: {id: string}[]): void {
+  const heard = useRef(new Set<string>());
+  useEffect(() => {
+    const fresh = items.filter(({id}) => !heard.current.has(id));
+    fresh.forEach(({id}) => heard.current.add(id));
+    if (fresh.length > 0 && !usePreferences.getState().muted) platform().chime();
+  }, [items]);
+}

@@ -1,0 +1,73 @@
+import {addressText, localityText, type Address} from '../../../../domain/model/address';
+import type {Booking} from '../../../../domain/model/booking';
+import {
+  Button,
+  Caption,
+  Card,
+  Column,
+  Loaded,
+  Notice,
+  PlaceMap,
+  showToast,
+  Text,
+} from '../../../components';
+import {useJobVisit} from '../../../hooks/usePro';
+import {useWords} from '../../../hooks/useWords';
+import {platform} from '../../../platform/current';
+import {ContactButtons} from '../../common/chat/ContactButtons';
+
+function Directions({address, customer}: {address: Address; customer: string}) {
+  const {t} = useWords();
+  const {lat, lng, approximate, notes} = address;
+  const navigate = () =>
+    platform()
+      .openDirections(approximate ? addressText(address) : {lat, lng})
+      .catch(() =>
+        showToast({title: t('pro.place.noMaps'), tone: 'warning', icon: 'map-marker-off-outline'}),
+      );
+  return (
+    <>
+      <PlaceMap pin={address} height={120} />
+      <Column>
+        <Text kind="strong" selectable>
+          {addressText(address)}
+        </Text>
+        <Caption>{[customer, notes].filter(Boolean).join(' · ')}</Caption>
+      </Column>
+      <Notice
+        tone="warning"
+        icon="map-marker-question-outline"
+        text={approximate && t('pro.place.approximate')}
+      />
+      <Button
+        small
+        look="tonal"
+        icon="navigation-variant-outline"
+        label={t('pro.place.navigate')}
+        onPress={navigate}
+      />
+    </>
+  );
+}
+
+/** Where the job is, and the ways to reach its door and its customer. */
+export function Place({job}: {job: Booking}) {
+  const {t} = useWords();
+  return (
+    <Loaded from={useJobVisit(job)} rows={1}>
+      {visit => (
+        <Card gap={10}>
+          {visit ? (
+            <Directions address={visit.address} customer={job.customerName} />
+          ) : (
+            <Column>
+              <Text kind="strong">{localityText(job.locality)}</Text>
+              <Caption>{t('pro.place.closed')}</Caption>
+            </Column>
+          )}
+          <ContactButtons booking={job} />
+        </Card>
+      )}
+    </Loaded>
+  );
+}
