@@ -18,6 +18,9 @@ service cloud.firestore {
     }
     function isUser(id) { return signedIn() && uid() == id; }
     function isStaff() { return hasRole('staff'); }
+    function isInOpenChat(job, providerId) {
+      return (isUser(job.customerId) || isUser(job.providerId)) && job.chatOpen && job.providerId == providerId;
+    }
 
     function incoming() { return request.resource.data; }
     function changed() { return incoming().diff(resource.data).affectedKeys(); }
@@ -67,6 +70,13 @@ service cloud.firestore {
 
       match /notifications/{notificationId} {
         allow read: if isUser(userId);
+      }
+
+      match /readMarks/{markId} {
+        allow read: if isUser(userId);
+        allow create, update: if isUser(userId)
+          && hasExactly(incoming(), ['upTo'])
+          && incoming().upTo is number;
       }
     }
 
@@ -152,6 +162,62 @@ service cloud.firestore {
 
       match /requestPhotos/{photoId} {
         allow read: if isCustomer() || isVisitingPro() || isStaff();
+      }
+
+      // A pro reads only what was written under them, and only while the booking is theirs.
+      function readsThread() {
+        return isCustomer()
+          || (isUser(booking(bookingId).providerId) && resource.data.providerId == uid());
+      }
+      function addsToThread(id) {
+        return isInOpenChat(booking(bookingId), incoming().providerId)
+          && incoming().senderId == uid()
+          && incoming().id == id
+          && id.matches('[A-Za-z0-9_-]{1,40}');
+      }
+      function part(name, id) { return /databases/$(database)/documents/bookings/$(bookingId)/$(name)/$(id); }
+
+      // A photo and its message are written together, so neither is ever found without the other.
+      match /messages/{messageId} {
+        function isWords(message) {
+          return message.kind == 'text' && isText(message.text, 1, 2000) && message.photo == null;
+        }
+        function isPhoto(message) {
+          return message.kind == 'photo' && message.text == ''
+            && hasExactly(message.photo, ['width', 'height'])
+            && isWhole(message.photo.width, 1, 1280)
+            && isWhole(message.photo.height, 1, 1280)
+            && existsAfter(part('photos', messageId));
+        }
+        allow read: if readsThread();
+        allow create: if addsToThread(messageId)
+          && hasExactly(incoming(), ['id', 'senderId', 'providerId', 'kind', 'text', 'photo', 'createdAt', 'storedAt'])
+          && isInstant(incoming().createdAt)
+          && incoming().storedAt == request.time
+          && (isWords(incoming()) || isPhoto(incoming()));
+      }
+
+      match /photos/{messageId} {
+        allow get: if readsThread();
+        allow create: if addsToThread(messageId)
+          && hasExactly(incoming(), ['id', 'senderId', 'providerId', 'data'])
+          && isJpeg(incoming().data, 400000)
+          && getAfter(part('messages', messageId)).data.kind == 'photo';
+      }
+    }
+
+    match /calls/{callId} {
+      function isSideOf(call) { return isUser(call.calleeId) || isUser(call.callerId); }
+      allow read: if isSideOf(resource.data);
+
+      match /candidates/{candidateId} {
+        function call() { return get(/databases/$(database)/documents/calls/$(callId)).data; }
+        allow read: if isSideOf(call());
+        allow create: if isInOpenChat(booking(call().bookingId), call().providerId)
+          && call().status == 'answered'
+          && hasExactly(incoming(), ['senderId', 'candidate'])
+          && incoming().senderId == uid()
+          && isText(incoming().candidate, 1, 1000);
       }
     }
 

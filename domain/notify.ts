@@ -1,20 +1,25 @@
 import type {Booking} from './model/booking';
 import type {NotificationKind} from './model/notification';
 import {paths} from './paths';
+import {CHOICE_LIFE, OFFER_LIFE, QUOTE_PATIENCE} from './policy';
 import type {Records} from './records';
+import {DAY, HOUR} from './time';
 
-/** A closed app hears nothing, so news that can't wait also goes by SMS or mail. */
-const URGENT: NotificationKind[] = [
-  'offer',
-  'jobAssigned',
-  'jobMoved',
-  'jobTakenAway',
-  'paymentDue',
-  'quoteReady',
-  'choiceNeeded',
-  'unmatched',
-  'cancelled',
-];
+/**
+ * A closed app hears nothing, so news that can't wait also goes by SMS or mail. Each kind is worth
+ * sending for this long.
+ */
+export const ALERT_LIFE: Partial<Record<NotificationKind, number>> = {
+  offer: OFFER_LIFE,
+  choiceNeeded: CHOICE_LIFE,
+  quoteReady: QUOTE_PATIENCE,
+  paymentDue: HOUR,
+  jobAssigned: HOUR,
+  jobMoved: HOUR,
+  jobTakenAway: HOUR,
+  unmatched: HOUR,
+  cancelled: DAY,
+};
 
 export function notify(
   records: Records,
@@ -37,5 +42,5 @@ export function notify(
     amount,
     createdAt: records.now,
   });
-  if (URGENT.includes(kind)) records.owe({kind: 'alert', userId, notification});
+  if (kind in ALERT_LIFE) records.owe({kind: 'alert', userId, notification});
 }

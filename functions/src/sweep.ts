@@ -1,9 +1,11 @@
 import type {Query, QueryDocumentSnapshot} from 'firebase-admin/firestore';
 import pLimit from 'p-limit';
 import type {Booking} from '../../domain/model/booking';
+import type {Call} from '../../domain/model/call';
 import type {Work} from '../../domain/model/work';
 import {HOUR, MINUTE} from '../../domain/time';
 import {runTimers} from './bookings/timers';
+import {expireCall} from './chat/calls';
 import type {Context} from './core/context';
 import {logFailure} from './core/log';
 import {doWork} from './core/work';
@@ -24,6 +26,11 @@ async function sweepBooking(context: Context, doc: QueryDocumentSnapshot): Promi
     logFailure('A timer failed', {booking: booking.code}, error),
   );
 }
+
+const sweepCall = (context: Context, doc: QueryDocumentSnapshot): Promise<void> =>
+  expireCall(context, doc.data() as Call).catch(error =>
+    logFailure('A call could not be ended', {callId: doc.id}, error),
+  );
 
 async function sweepWork(context: Context, doc: QueryDocumentSnapshot): Promise<void> {
   const work = doc.data() as Work;
@@ -54,6 +61,11 @@ export async function runDue(context: Context): Promise<void> {
     context,
     db.collection('bookings').where('dueAt', '<=', now).orderBy('dueAt'),
     sweepBooking,
+  );
+  await sweep(
+    context,
+    db.collection('calls').where('dueAt', '<=', now).orderBy('dueAt'),
+    sweepCall,
   );
   await sweep(context, db.collection('work').where('dueAt', '<=', now).orderBy('dueAt'), sweepWork);
 }

@@ -5,6 +5,7 @@ import type {Functions} from 'firebase/functions';
 import type {ComponentType} from 'react';
 import type {Point} from '../../domain/model/address';
 import type {PhotoLimits} from '../../domain/model/basics';
+import type {IceServer} from '../../domain/model/call';
 
 export interface FirebaseConnection {
   auth: Auth;
@@ -36,12 +37,6 @@ export interface Photo {
 }
 
 export type PhotoSource = 'camera' | 'library';
-
-export interface IceServer {
-  urls: string[];
-  username?: string;
-  credential?: string;
-}
 
 export interface VoiceEvents {
   /** An ICE candidate, as JSON. */

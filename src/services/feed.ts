@@ -1,4 +1,12 @@
-import {doc, onSnapshot, type Firestore, type Query} from 'firebase/firestore';
+import {
+  disableNetwork,
+  doc,
+  enableNetwork,
+  onSnapshot,
+  type DocumentData,
+  type Firestore,
+  type Query,
+} from 'firebase/firestore';
 import type * as z from 'zod';
 import type {Path} from '../../domain/paths';
 import {platform} from '../platform/current';
@@ -12,6 +20,12 @@ export interface Feed<T> {
 }
 
 export const db = (): Firestore => platform().firebase.db;
+
+/** Left alone, Firestore on a phone waits up to a minute between its tries. */
+export async function reconnect(): Promise<void> {
+  // Asked for together, so that two reconnections can't interleave in Firestore's queue.
+  await Promise.all([disableNetwork(db()), enableNetwork(db())]);
+}
 
 // Offline, a listener's first snapshot can be empty or partial, and must not replace a saved copy.
 // The server's confirmation of a cached snapshot changes only its metadata.
@@ -34,7 +48,12 @@ export const docFeed = <T>(path: Path<T>, savedAs?: z.ZodType<T>): Feed<T | null
 });
 
 /** A query's documents. With a schema they are saved too, and one bad record costs only itself. */
-export const listFeed = <T>(key: string, query: () => Query, savedAs?: z.ZodType<T>): Feed<T[]> => ({
+export const listFeed = <T>(
+  key: string,
+  query: () => Query,
+  savedAs?: z.ZodType<T>,
+  read = (stored: DocumentData) => stored as T,
+): Feed<T[]> => ({
   key,
   listen(onData, onError) {
     let confirmed = false;
@@ -43,14 +62,15 @@ export const listFeed = <T>(key: string, query: () => Query, savedAs?: z.ZodType
       CONFIRMED,
       snapshot => {
         confirmed ||= !snapshot.metadata.fromCache;
-        if (confirmed) onData(snapshot.docs.map(row => row.data() as T));
+        if (confirmed) onData(snapshot.docs.map(row => read(row.data())));
       },
       onError,
     );
   },
   restore:
     savedAs &&
-    (saved => (Array.isArray(saved) ? saved.flatMap(row => savedAs.safeParse(row).data ?? []) : undefined)),
+    (saved =>
+      Array.isArray(saved) ? saved.flatMap(row => savedAs.safeParse(row).data ?? []) : undefined),
 });
 
 export const PAGE_SIZE = 20;

@@ -17,6 +17,9 @@ export const readSaved = (owner: string, key: string): Promise<unknown> =>
 export const save = (owner: string, key: string, value: unknown): Promise<void> =>
   AsyncStorage.setItem(prefixOf(owner) + key, JSON.stringify(value));
 
+export const forget = (owner: string, key: string): Promise<void> =>
+  AsyncStorage.removeItem(prefixOf(owner) + key);
+
 export async function savedKeys(owner: string): Promise<string[]> {
   const prefix = prefixOf(owner);
   const keys = await AsyncStorage.getAllKeys();

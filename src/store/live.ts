@@ -3,7 +3,8 @@ import {replaceEqualDeep} from '@tanstack/react-query';
 import {create} from 'zustand';
 import {platform} from '../platform/current';
 import type {Feed} from '../services/feed';
-import {dropSaved, readSaved, save} from '../services/storage';
+import {forget, readSaved, save} from '../services/storage';
+import {useOnline} from './connection';
 import {useSession} from './session';
 
 export interface Entry {
@@ -12,6 +13,8 @@ export interface Entry {
 }
 
 interface Watch {
+  uid: string;
+  feed: Feed<unknown>;
   readers: number;
   stop: () => void;
 }
@@ -42,7 +45,7 @@ function start(uid: string, feed: Feed<unknown>): () => void {
       if (data === current()?.data) return;
       useEntries.setState({[key]: {data}});
       if (!feed.restore || signedInUid() !== uid) return;
-      const saving = data === null ? dropSaved(uid, saved => saved === feed.key) : save(uid, feed.key, data);
+      const saving = data === null ? forget(uid, feed.key) : save(uid, feed.key, data);
       saving.catch(platform().reportCrash);
     },
     error => useEntries.setState({[key]: {...current(), error}}),
@@ -56,7 +59,7 @@ function start(uid: string, feed: Feed<unknown>): () => void {
 /** Keeps a feed live until the returned function is called. */
 export function watch(uid: string, feed: Feed<unknown>): () => void {
   const key = entryKey(uid, feed);
-  const shared = watches.get(key) ?? {readers: 0, stop: start(uid, feed)};
+  const shared = watches.get(key) ?? {uid, feed, readers: 0, stop: start(uid, feed)};
   watches.set(key, shared);
   shared.readers += 1;
 
@@ -80,3 +83,10 @@ export function restart(uid: string, feed: Feed<unknown>): void {
   useEntries.setState(entries => ({[key]: {data: entries[key]?.data}}));
   shared.stop = start(uid, feed);
 }
+
+// A listener that has failed stays dead, so a new connection gives each another try.
+useOnline.subscribe(online => {
+  for (const [key, {uid, feed}] of watches) {
+    if (online && useEntries.getState()[key]?.error) restart(uid, feed);
+  }
+});

@@ -1,0 +1,36 @@
+import type {Booking} from '../../domain/model/booking';
+import {HOUR, SECOND} from '../../domain/time';
+import {ringingFeed} from '../services/calls';
+import {placeCall, useCalls, type OtherSide} from '../store/call';
+import {useLive} from './useLive';
+import {useNow} from './useNow';
+import {useUser} from './useUser';
+import {useWords} from './useWords';
+
+/** The other side of a booking, and the way to ring them. */
+export function useOtherSide(booking: Booking): OtherSide & {ring: () => void} {
+  const {t} = useWords();
+  const uid = useUser().id;
+  const isCustomer = uid === booking.customerId;
+  const other = {
+    bookingId: booking.id,
+    name: (isCustomer ? booking.providerName : booking.customerName) || t('common.formerUser'),
+    proId: isCustomer ? booking.providerId : null,
+  };
+  return {...other, ring: () => placeCall(uid, other)};
+}
+
+export interface Ring {
+  callId: string;
+  other: OtherSide;
+}
+
+/** Who is ringing this user. It stops on time even if the caller's app has died. */
+export function useRing(): Ring | null {
+  const [call] = useLive(ringingFeed(useUser().id)).data ?? [];
+  const silencedId = useCalls(calls => calls.silencedId);
+  const now = useNow(call ? SECOND : HOUR);
+  if (!call || call.id === silencedId || now >= call.dueAt) return null;
+  const {id: callId, bookingId, callerId, callerName: name, providerId} = call;
+  return {callId, other: {bookingId, name, proId: callerId === providerId ? providerId : null}};
+}
