@@ -4,6 +4,8 @@ import {phaseOf, type Phase} from '../lifecycle/phase';
 import {fitsPhase} from '../lifecycle/transitions';
 import type {Booking} from '../model/booking';
 import {SET_OFF_LEAD, START_LEAD} from '../policy';
+import {payoutRange} from '../pricing';
+import {bookableDays} from '../slots';
 import {dayOf, type Day} from '../time';
 
 /** A job is one stop, or two where things are collected and brought back. */
@@ -11,7 +13,7 @@ export interface Stop {
   id: string;
   kind: 'visit' | 'return';
   job: Booking;
-  /** A visit's start, or a return's deadline. */
+  /** A visit's start, or a return's deadline until it is made. */
   at: number;
   done: boolean;
 }
@@ -28,7 +30,9 @@ function stopsOfJob(job: Booking): Stop[] {
     done,
   });
   const visit = stop('visit', job.scheduledAt, !job.open || COLLECTED.includes(phaseOf(job)));
-  return job.returnBy === null ? [visit] : [visit, stop('return', job.returnBy, !job.open)];
+  return job.returnBy === null
+    ? [visit]
+    : [visit, stop('return', job.completedAt ?? job.returnBy, !job.open)];
 }
 
 export const stopsOf = (jobs: Booking[]): Stop[] =>
@@ -43,6 +47,23 @@ export const dayOfStop = ({at, done}: Stop, now: number): Day =>
 
 export const stopsOn = (stops: Stop[], day: Day, now: number): Stop[] =>
   stops.filter(stop => dayOfStop(stop, now) === day);
+
+/** The bookable days, and any later one on which a return falls due. */
+export function scheduleDays(stops: Stop[], now: number): Day[] {
+  const due = stops.filter(({done}) => !done).map(stop => dayOfStop(stop, now));
+  return [...new Set([...bookableDays(now), ...due])];
+}
+
+/** A job pays at its last stop. An estimate with no final price counts at the foot of its range. */
+export function payoutOfStops(stops: Stop[]): {least: number; exact: boolean} {
+  const ranges = stops
+    .filter(({kind, job}) => kind === 'return' || job.returnBy === null)
+    .map(({job}) => payoutRange(job));
+  return {
+    least: ranges.reduce((sum, {payoutMin}) => sum + payoutMin, 0),
+    exact: ranges.every(({payoutMin, payoutMax}) => payoutMin === payoutMax),
+  };
+}
 
 export const isUnderWay = ({job, done}: Stop): boolean => !done && !AT_REST.includes(phaseOf(job));
 

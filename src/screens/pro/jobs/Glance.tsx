@@ -3,7 +3,8 @@ import {StyleSheet} from 'react-native';
 import type {Provider} from '../../../../domain/model/provider';
 import {formatPesos} from '../../../../domain/money';
 import {stopsOn, type Stop} from '../../../../domain/pro/agenda';
-import {dayOf, weekOf} from '../../../../domain/time';
+import {weeksOf} from '../../../../domain/pro/weeks';
+import {dayOf} from '../../../../domain/time';
 import {Caption, Card, Icon, Row, Text} from '../../../components';
 import {useNow} from '../../../hooks/useNow';
 import {useOwnPayouts} from '../../../hooks/usePro';
@@ -33,7 +34,6 @@ export function Glance({pro, stops}: {pro: Provider; stops: Stop[]}) {
   const now = useNow();
   const count = stopsOn(stops, dayOf(now), now).length;
   const payouts = useOwnPayouts().data;
-  const earned = payouts?.find(({week}) => week === weekOf(dayOf(now)))?.total ?? 0;
   return (
     <Row wrap gap={8} align="stretch">
       <Tile
@@ -42,7 +42,7 @@ export function Glance({pro, stops}: {pro: Provider; stops: Stop[]}) {
         onPress={() => navigation.navigate('ProTabs', {screen: 'Schedule'})}
       />
       <Tile
-        figure={payouts ? formatPesos(earned) : '…'}
+        figure={payouts ? formatPesos(weeksOf(payouts, now)[0].total) : '…'}
         label={t('pro.jobs.thisWeek')}
         onPress={() => navigation.navigate('ProTabs', {screen: 'Earnings'})}
       />

@@ -2,7 +2,7 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
 import type {ScrollView} from 'react-native';
 import {isUnderWay, nextStop, type Stop} from '../../../../domain/pro/agenda';
-import {offerState} from '../../../../domain/pro/readiness';
+import {isNewPro, offerState} from '../../../../domain/pro/readiness';
 import {Card, EmptyState, Link, Loaded, Problem, Screen, Section} from '../../../components';
 import {together} from '../../../hooks/useLive';
 import {useNow} from '../../../hooks/useNow';
@@ -17,6 +17,7 @@ import {Availability} from './Availability';
 import {Glance} from './Glance';
 import {OfferAnswer} from './OfferAnswer';
 import {OfferFacts} from './OfferFacts';
+import {SetUp} from './SetUp';
 
 function listOffersHere() {
   useOfferDesk.setState({listed: true});
@@ -62,7 +63,7 @@ export function JobsScreen() {
       <Loaded from={day}>
         {([pro, stops]) => {
           const next = nextStop(stops);
-          const idle = !firstOfferId && stops.every(({done}) => done);
+          const idle = !firstOfferId && !isNewPro(pro) && stops.every(({done}) => done);
           return (
             <>
               <Availability pro={pro} />
@@ -78,7 +79,7 @@ export function JobsScreen() {
               <HealthWarning pro={pro} />
               <Stops title={t('pro.jobs.now')} stops={stops.filter(isUnderWay)} />
               <Stops title={t('pro.jobs.next')} stops={next ? [next] : []} />
-              <Glance pro={pro} stops={stops} />
+              {isNewPro(pro) ? <SetUp pro={pro} /> : <Glance pro={pro} stops={stops} />}
               {idle && (
                 <EmptyState
                   drawing="cup"

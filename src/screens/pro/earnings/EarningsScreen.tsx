@@ -1,0 +1,138 @@
+import {useNavigation} from '@react-navigation/native';
+import {useRef, useState} from 'react';
+import type {ScrollView} from 'react-native';
+import type {Earning} from '../../../../domain/model/earnings';
+import {formatPesos} from '../../../../domain/money';
+import {jobCount, weeksOf, type Week} from '../../../../domain/pro/weeks';
+import {dayOf, type Day} from '../../../../domain/time';
+import {
+  ArtTile,
+  Button,
+  Card,
+  EmptyState,
+  Link,
+  ListRow,
+  Loaded,
+  Notice,
+  Screen,
+  Section,
+  Text,
+} from '../../../components';
+import {mapLoading} from '../../../hooks/useLive';
+import {useNow} from '../../../hooks/useNow';
+import {useOwnPayouts, useOwnProvider} from '../../../hooks/usePro';
+import {useWords} from '../../../hooks/useWords';
+import {PayBadge, WeekCard, weekName} from './WeekCard';
+
+/** A job's sum worked out, or staff's reason for setting it. */
+function EarningRow({earning}: {earning: Earning}) {
+  const {t, say, when} = useWords();
+  const navigation = useNavigation();
+  const {bookingId, amount, gross, commissionPercent: percent, reason} = earning;
+  const how = reason ? t('pro.earnings.byStaff', {reason}) : t('pro.sum', {gross, percent});
+  return (
+    <ListRow
+      leading={<ArtTile art={earning.art} size={44} />}
+      title={say(earning.name)}
+      detail={`${when.weekdayShort(dayOf(earning.at))} · ${how}`}
+      trailing={
+        <Text kind="strong" colour={amount < 0 ? 'danger' : 'text'}>
+          {formatPesos(amount)}
+        </Text>
+      }
+      onPress={() => navigation.navigate('Booking', {bookingId})}
+    />
+  );
+}
+
+export function EarningsScreen() {
+  const words = useWords();
+  const {t} = words;
+  const navigation = useNavigation();
+  const now = useNow();
+  const payouts = useOwnPayouts();
+  const noAccount = useOwnProvider().data?.payoutAccount === null;
+  const [chosen, setChosen] = useState<Day>();
+  const scroll = useRef<ScrollView>(null);
+
+  function show({week}: Week) {
+    setChosen(week);
+    scroll.current?.scrollTo({y: 0, animated: false});
+    if (week === payouts.data?.at(-1)?.week) payouts.loadMore?.();
+  }
+
+  return (
+    <Screen
+      root
+      title={t('pro.tabs.earnings')}
+      offlineText={t('pro.offline.saved')}
+      scrollRef={scroll}
+    >
+      <Notice tone="warning" icon="wallet-outline" text={noAccount && t('pro.earnings.noAccount')}>
+        <Link
+          colour="warning"
+          label={t('pro.tabs.profile')}
+          onPress={() => navigation.navigate('ProTabs', {screen: 'Profile'})}
+        />
+      </Notice>
+      <Loaded from={mapLoading(payouts, all => weeksOf(all, now))}>
+        {weeks => {
+          if (payouts.data?.length === 0) {
+            const action = {
+              label: t('pro.seeOffers'),
+              onPress: () => navigation.navigate('ProTabs', {screen: 'Jobs'}),
+            };
+            return (
+              <EmptyState
+                drawing="wallet"
+                title={t('pro.earnings.none')}
+                body={t('pro.earnings.noneBody')}
+                action={action}
+              />
+            );
+          }
+          const shown = weeks.find(({week}) => week === chosen) ?? weeks[0];
+          const place = weeks.indexOf(shown);
+          const earlier = weeks.slice(place + 1);
+          return (
+            <>
+              <WeekCard week={shown} earlier={earlier[0]} later={weeks[place - 1]} onTurn={show} />
+              {shown.earnings.length > 0 && (
+                <Section large title={t('pro.earnings.jobs')}>
+                  <Card list>
+                    {shown.earnings
+                      .map((earning, line) => <EarningRow key={line} earning={earning} />)
+                      .reverse()}
+                  </Card>
+                </Section>
+              )}
+              {earlier.length > 0 && (
+                <Section large title={t('pro.earnings.earlier')}>
+                  <Card list>
+                    {earlier.map(week => (
+                      <ListRow
+                        key={week.week}
+                        title={weekName(words, week)}
+                        detail={`${formatPesos(week.total)} · ${t('pro.jobCount', {count: jobCount(week)})}`}
+                        trailing={<PayBadge week={week} />}
+                        onPress={() => show(week)}
+                      />
+                    ))}
+                    {payouts.loadMore && (
+                      <Button
+                        small
+                        look="plain"
+                        label={t('common.showMore')}
+                        onPress={payouts.loadMore}
+                      />
+                    )}
+                  </Card>
+                </Section>
+              )}
+            </>
+          );
+        }}
+      </Loaded>
+    </Screen>
+  );
+}
