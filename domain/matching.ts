@@ -82,9 +82,12 @@ export const obstaclesOf = (pro: Provider, job: Job): Obstacle[] =>
 export const isPreference = (obstacle: Obstacle): boolean =>
   obstacle === 'switchedOff' || obstacle === 'offHours' || obstacle === 'tooFar';
 
+export const servesCategory = (pro: Provider, {service}: Booking): boolean =>
+  pro.verified && pro.categoryIds.includes(service.categoryId);
+
 /** Whether staff's checks on a pro still allow a job that they were offered or have taken. */
-export const isQualified = (pro: Provider, {service, scheduledAt}: Booking): boolean =>
-  pro.verified && pro.categoryIds.includes(service.categoryId) && healthValid(pro, scheduledAt);
+export const isQualified = (pro: Provider, booking: Booking): boolean =>
+  servesCategory(pro, booking) && healthValid(pro, booking.scheduledAt);
 
 export function ratingFigures(ratingSum: number, ratingCount: number) {
   const ratingAvg = ratingCount && ratingSum / ratingCount;

@@ -1,3 +1,4 @@
+import {Defect} from './defect';
 import type {Task, Work} from './model/work';
 import {paths, type Path} from './paths';
 import {refuse} from './refusal';
@@ -44,7 +45,7 @@ export class Records {
   }
 
   find<T>(path: Path<T>): T | null {
-    if (!this.has(path)) throw new Error(`${path} is used but was not read.`);
+    if (!this.has(path)) throw new Defect(`${path} is used but was not read.`);
     return this.current.get(path) as T | null;
   }
 

@@ -1,4 +1,5 @@
 /** The one road that every change to a booking takes. */
+import {Defect} from '../defect';
 import type {Booking, TimelineEntry} from '../model/booking';
 import {logStaffAction} from '../operations';
 import {paths} from '../paths';
@@ -8,7 +9,7 @@ import {askForHelp, askToCancel, choose, reschedule} from './changes';
 import {dueTimer, isChatOpen, isTimer, nextDeadline, remind} from './deadlines';
 import {cancel, cancelBooking, complete, completeBooking, refund} from './endings';
 import type {BookingEvent, Change, Events, EventType} from './events';
-import {attemptPayment, paymentsOf, pendingCalls, retryMoney, settlePayments} from './money';
+import {pay, paymentsOf, pendingCalls, retryMoney, settlePayments} from './money';
 import {gatewayAnswered} from './paying';
 import {phaseOf} from './phase';
 import {visitEntries} from './progress';
@@ -20,7 +21,7 @@ import {approveQuote, arrive, deliver, quote, setOff, start} from './visit';
 type ByEvent<Result> = {[T in EventType]: (change: Change, event: Events[T]) => Result};
 
 const EFFECTS: ByEvent<void> = {
-  pay: attemptPayment,
+  pay,
   gatewayAnswered,
   paymentLapsed: change => cancel(change, 'unpaid'),
   match,
@@ -48,9 +49,9 @@ const EFFECTS: ByEvent<void> = {
   completeBooking,
   refund,
   retryMoney,
-  proChanged: reviewPro,
   remind,
-  // For these two, `withConsequences` does all there is to do.
+  // For these, `withConsequences` does all there is to do.
+  proChanged: () => {},
   holdEnding: () => {},
   timePassed: () => {},
 };
@@ -77,18 +78,26 @@ const ALREADY_DONE: Partial<ByEvent<boolean>> = {
   setOff: stepTaken('setOff'),
   arrive: stepTaken('arrived'),
   start: stepTaken('started'),
+  quote: ({booking: {status, quote}}, {amount, reason}) =>
+    status === 'quote_pending' && quote?.amount === amount && quote.reason === reason,
   deliver: stepTaken('outForDelivery'),
   complete: stepTaken('completed'),
   refund: (change, {requestId}) =>
     paymentsOf(change).some(({refunds}) => refunds.some(({id}) => id === requestId)),
 };
 
-/** The events that a person could repeat without end. */
-const REPEATABLE: EventType[] = ['pay', 'choose', 'reschedule', 'quote'];
+const countOf = ({timeline}: Booking, entry: TimelineEntry['type']) =>
+  timeline.filter(({type}) => type === entry).length;
+const customerChanges = (booking: Booking) =>
+  booking.requestIds.length + countOf(booking, 'rescheduled');
 
-const changeCount = ({requestIds, timeline}: Booking) =>
-  requestIds.length +
-  timeline.filter(({type}) => type === 'rescheduled' || type === 'quoted').length;
+/** What a person could repeat without end. Each side has its own count, so neither blocks the other. */
+const CHANGES_MADE: Partial<Record<EventType, (booking: Booking) => number>> = {
+  pay: customerChanges,
+  choose: customerChanges,
+  reschedule: customerChanges,
+  quote: booking => countOf(booking, 'quoted'),
+};
 
 function checkActor({booking, records, actor}: Change, event: BookingEvent): void {
   const offered = 'offerId' in event ? records.find(paths.offer(event.offerId)) : null;
@@ -106,7 +115,6 @@ function checkActor({booking, records, actor}: Change, event: BookingEvent): voi
 /** Makes a change, then brings in line all that follows from the booking's new state. */
 export function withConsequences(change: Change, effect: () => void): void {
   const {booking, records, now} = change;
-  const earlierPro = booking.providerId;
   const paymentsRead = booking.paymentIds.every(id => records.has(paths.payment(id)));
   const calls = paymentsRead && pendingCalls(change);
 
@@ -116,8 +124,7 @@ export function withConsequences(change: Change, effect: () => void): void {
     settlePayments(change, calls);
     reviewMoney(change);
   }
-  const proGone = !booking.open || booking.providerId !== earlierPro;
-  if (proGone && booking.troubles.includes('proIneligible')) reviewPro(change);
+  reviewPro(change);
   reviewProgress(change);
   booking.chatOpen = (booking.open || booking.chatOpen) && isChatOpen(booking, now);
   booking.dueAt = nextDeadline(booking);
@@ -137,15 +144,13 @@ export function applyEvent(change: Change, event: BookingEvent): void {
 
   const fault = whyNot(booking, type, now);
   if (fault) refuse(fault);
-  if (REPEATABLE.includes(type) && changeCount(booking) >= MAX_CHANGES_PER_BOOKING) {
-    refuse('tooManyAttempts');
-  }
+  if ((CHANGES_MADE[type]?.(booking) ?? 0) >= MAX_CHANGES_PER_BOOKING) refuse('tooManyAttempts');
 
   const from = phaseOf(booking);
   withConsequences(change, () => run(EFFECTS, change, event));
   const to = phaseOf(booking);
   if (to !== from && !TRANSITIONS[type].to.includes(to)) {
-    throw new Error(`${type} led from ${from} to ${to}, which the table does not allow.`);
+    throw new Defect(`${type} led from ${from} to ${to}, which the table does not allow.`);
   }
 
   if (actor.role === 'staff') {

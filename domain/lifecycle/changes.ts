@@ -1,6 +1,6 @@
 /** The customer's changes of plan: another time, another pro, or a word with staff. */
 import {answersFrom, recordAnswers} from '../answers';
-import {isFree, obstaclesOf} from '../matching';
+import {isFree, obstaclesOf, servesCategory} from '../matching';
 import {notify} from '../notify';
 import {openCase} from '../operations';
 import {paths} from '../paths';
@@ -63,7 +63,7 @@ export function reschedule(change: Change, {scheduledAt}: Events['reschedule']):
   const pro = records.get(paths.provider(booking.providerId ?? refuse('movedOn')));
   const terms = freshTerms(categoryOf(change), {...booking, scheduledAt}, now);
   if (terms.surcharge !== booking.surcharge) refuse('otherPrice');
-  if (!pro.verified) refuse('proUnavailable');
+  if (!servesCategory(pro, booking)) refuse('proUnavailable');
   if (!isFree(pro, spanOf(scheduledAt, booking.service), booking.id)) refuse('proBusy');
 
   takeTerms(change, terms);

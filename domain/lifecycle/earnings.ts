@@ -1,3 +1,4 @@
+import {Defect} from '../defect';
 import type {Booking} from '../model/booking';
 import {payoutId} from '../model/earnings';
 import {paths} from '../paths';
@@ -17,7 +18,7 @@ export function credit({booking, records, now}: Change, amount: number, reason: 
   if (!providerId) return;
   const pathOf = (week: Day) => paths.payout(payoutId(providerId, week));
   const week = payoutWeeks(booking, now).find(each => !records.find(pathOf(each))?.paidAt);
-  if (!week) throw new Error('A week was marked paid before it ended.');
+  if (!week) throw new Defect('A week was marked paid before it ended.');
 
   const payout =
     records.find(pathOf(week)) ??

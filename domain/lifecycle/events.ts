@@ -30,7 +30,7 @@ type Nothing = object;
 
 /** What each event carries. */
 export interface Events {
-  pay: Attempt;
+  pay: Attempt & {dueId: string};
   /** `refusedKey` names a capture or refund that the gateway turned down. */
   gatewayAnswered: {paymentId: string; report: GatewayReport | null; refusedKey?: string};
   paymentLapsed: Nothing;

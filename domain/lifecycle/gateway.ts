@@ -24,12 +24,10 @@ export function nextCall(payment: Payment): GatewayCall | null {
   }
   const refund = payment.refunds.find(({status}) => status === 'pending');
   if (!refund) return null;
-  return {
-    type: gatewayState === 'held' ? 'release' : 'refund',
-    key: refund.key,
-    amount: refund.amount,
-    overdueAt: refund.at + GATEWAY_PATIENCE,
-  };
+  const call = {key: refund.key, overdueAt: refund.at + GATEWAY_PATIENCE};
+  return gatewayState === 'held'
+    ? {...call, type: 'release', amount}
+    : {...call, type: 'refund', amount: refund.amount};
 }
 
 export const refundTotal = ({refunds}: Payment, status: RefundStatus): number =>
@@ -38,16 +36,17 @@ export const refundTotal = ({refunds}: Payment, status: RefundStatus): number =>
 const PROGRESS = {open: 0, declined: 1, held: 2, paid: 3, released: 3};
 
 /** A payment only moves forward, so a repeated or stale report changes nothing. */
-export function takeReport(payment: Payment, report: GatewayReport): void {
+export function takeReport(payment: Payment, report: GatewayReport, now: number): void {
   if (report.amount !== payment.amount) return;
   if (PROGRESS[report.state] > PROGRESS[payment.gatewayState]) {
     payment.gatewayState = report.state;
     payment.providerRef = report.providerRef;
-    payment.paidAt = report.paidAt;
+    // The state alone says whether money came, whatever time the report gives or lacks.
+    if (report.state !== 'declined') payment.paidAt ??= report.paidAt ?? now;
   }
   for (const refund of payment.refunds) {
-    if (payment.gatewayState === 'released') refund.status = 'done';
-    else if (refund.status === 'pending') refund.status = report.refunds[refund.key] ?? 'pending';
+    const status = payment.gatewayState === 'released' ? 'done' : report.refunds[refund.key];
+    if (status && status !== 'pending' && refund.status !== 'done') refund.status = status;
   }
 }
 

@@ -2,7 +2,8 @@
 import type {Payment} from '../model/payment';
 import {paths} from '../paths';
 import {CAPTURE_HOLD_AFTER} from '../policy';
-import type {Attempt, Change} from './events';
+import {refuse} from '../refusal';
+import type {Attempt, Change, Events} from './events';
 import {nextCall, paymentIdOf, refundTotal, statusOf} from './gateway';
 
 export const paymentsOf = ({booking, records}: Change): Payment[] =>
@@ -28,11 +29,11 @@ export function makeDue(change: Change, deadline: number): void {
 
 /** Starts an attempt to pay whatever is due. */
 export function attemptPayment({booking, records, now}: Change, attempt: Attempt): void {
-  booking.method = attempt.method;
   booking.requestIds.push(attempt.requestId);
   if (!booking.due) return;
 
   const id = paymentIdOf(booking.id, attempt.requestId);
+  booking.method = attempt.method;
   booking.due.declined = false;
   booking.paymentIds.push(id);
   records.put(paths.payment(id), {
@@ -54,6 +55,12 @@ export function attemptPayment({booking, records, now}: Change, attempt: Attempt
     refundStatus: null,
     createdAt: now,
   });
+}
+
+/** Another attempt, at the amount that the customer saw. */
+export function pay(change: Change, attempt: Events['pay']): void {
+  if (change.booking.due?.id !== attempt.dueId) refuse('movedOn');
+  attemptPayment(change, attempt);
 }
 
 export function giveBack(
@@ -81,8 +88,11 @@ export function releaseMoney(change: Change): void {
   }
 }
 
+const gatewayTask = ({id}: Payment) => ({kind: 'gateway', paymentId: id}) as const;
+
 export function retryMoney(change: Change): void {
   for (const payment of paymentsOf(change)) {
+    if (payment.overdue) change.records.owe(gatewayTask(payment), payment.id);
     if (payment.capture?.failed) payment.capture = null;
     for (const refund of payment.refunds.filter(({status}) => status === 'failed')) {
       Object.assign(refund, {status: 'pending', key: change.records.newId(), at: change.now});
@@ -117,7 +127,7 @@ export function settlePayments(change: Change, callsBefore: ReturnType<typeof pe
       (['failed', 'pending', 'done'] as const).find(status => refundTotal(payment, status)) ?? null;
 
     if (call?.key === callsBefore.get(payment.id)) continue;
-    const task = {kind: 'gateway', paymentId: payment.id} as const;
+    const task = gatewayTask(payment);
     if (!call) records.remove(paths.work(payment.id));
     // A payment page is watched in case its webhook never comes; there is nothing to see yet.
     else if (call.type === 'lookUp') records.schedule(task, payment.id);

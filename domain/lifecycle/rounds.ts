@@ -52,6 +52,8 @@ export function leaveUnmatched(change: Change): void {
   releaseMoney(change);
   booking.status = 'unmatched';
   addToTimeline(change, 'unmatched');
+  // Past its start it is cancelled at once, and that is the only news.
+  if (change.now >= booking.scheduledAt) return;
   notify(records, booking.customerId, 'unmatched', booking);
   records.owe({kind: 'unmatchedMail', bookingId: booking.id});
 }

@@ -25,6 +25,11 @@ const tooLate = (booking: Booking, now: number) => isLate(booking, now) && 'tooL
 const notLate = (booking: Booking, now: number) => !isLate(booking, now) && 'stillFreeToCancel';
 const earlierThan = (lead: number, code: RefusalCode) => (booking: Booking, now: number) =>
   now < booking.scheduledAt - lead && code;
+/** A pro whom staff no longer allow on a job doesn't go to the customer's home, or begin there. */
+const ineligibleOrEarly = (lead: number, code: RefusalCode) => (booking: Booking, now: number) =>
+  booking.troubles.includes('proIneligible')
+    ? 'proIneligible'
+    : earlierThan(lead, code)(booking, now);
 
 /** A quote's deadline only calls staff. Any other ends the chance to pay. */
 export const paymentClosed = ({due, finalPrice}: Booking, at: number) =>
@@ -64,9 +69,9 @@ export const TRANSITIONS: Record<EventType, Transition> = {
   askForHelp:      {by: ['customer', 'pro'], from: ANY, to: []},
 
   // The visit
-  setOff:          {by: ['pro'], from: ['assigned'], to: ['enRoute'], unless: earlierThan(SET_OFF_LEAD, 'tooEarlyToSetOff')},
+  setOff:          {by: ['pro'], from: ['assigned'], to: ['enRoute'], unless: ineligibleOrEarly(SET_OFF_LEAD, 'tooEarlyToSetOff')},
   arrive:          {by: ['pro'], from: ['enRoute'], to: ['arrived']},
-  start:           {by: ['pro'], from: ['arrived'], to: ['inspecting', 'working', 'collected'], unless: earlierThan(START_LEAD, 'tooEarlyToStart')},
+  start:           {by: ['pro'], from: ['arrived'], to: ['inspecting', 'working', 'collected'], unless: ineligibleOrEarly(START_LEAD, 'tooEarlyToStart')},
   quote:           {by: ['pro'], from: ['inspecting', 'quoted'], to: ['quoted']},
   approveQuote:    {by: ['customer'], from: ['quoted'], to: ['quoteUnpaid', 'working', 'collected']},
   rejectQuote:     {by: ['customer'], from: ['quoted'], to: ['cancelled']},

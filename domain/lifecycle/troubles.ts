@@ -8,7 +8,7 @@ import {paths} from '../paths';
 import {LATE_WITHDRAWAL, OVERRUN_PATIENCE, QUOTE_PATIENCE} from '../policy';
 import {spanOf} from '../slots';
 import type {Change} from './events';
-import {captureFailed, nextCall, refundTotal} from './gateway';
+import {captureFailed, nextCall, refundTotal, type GatewayCall} from './gateway';
 import {paymentsOf} from './money';
 import {phaseOf} from './phase';
 
@@ -41,15 +41,14 @@ export function comingTrouble(booking: Booking): {kind: CaseKind; at: number} | 
   }
 }
 
-function overdueAmount(payment: Payment, ...types: string[]): number {
-  const call = nextCall(payment);
-  return call && payment.overdue && types.includes(call.type) ? call.amount : 0;
-}
+const isOverdue = (payment: Payment, type: GatewayCall['type']) =>
+  payment.overdue && nextCall(payment)?.type === type;
 
 const STUCK_MONEY: [CaseKind, (payment: Payment) => number][] = [
-  ['refundStuck', p => refundTotal(p, 'failed') + overdueAmount(p, 'refund', 'release')],
-  ['captureStuck', p => (captureFailed(p) ? p.kept : overdueAmount(p, 'capture'))],
-  ['paymentStuck', p => overdueAmount(p, 'lookUp')],
+  // Calls go one at a time, so one that is overdue holds up every refund behind it.
+  ['refundStuck', p => refundTotal(p, 'failed') + (p.overdue ? refundTotal(p, 'pending') : 0)],
+  ['captureStuck', p => (captureFailed(p) || isOverdue(p, 'capture') ? p.kept : 0)],
+  ['paymentStuck', p => (isOverdue(p, 'lookUp') ? p.amount : 0)],
 ];
 
 function setTrouble(
@@ -79,11 +78,13 @@ export function reviewMoney(change: Change): void {
   }
 }
 
-/** After staff change a pro's verification, categories or health date. */
+/** An event that didn't read the pro changed nothing that they are judged by. */
 export function reviewPro(change: Change): void {
   const {booking, records} = change;
-  const pro = booking.providerId ? records.find(paths.provider(booking.providerId)) : null;
-  setTrouble(change, 'proIneligible', booking.open && pro !== null && !isQualified(pro, booking));
+  const path = booking.open && booking.providerId && paths.provider(booking.providerId);
+  if (path && !records.has(path)) return;
+  const pro = path && records.find(path);
+  setTrouble(change, 'proIneligible', !!pro && !isQualified(pro, booking));
 }
 
 export function reviewProgress(change: Change): void {

@@ -3,6 +3,7 @@ import {HOME} from '../../dev/sample/people';
 import {portrait} from '../../dev/sample/portraits';
 import {phaseOf} from '../../domain/lifecycle/phase';
 import {paths} from '../../domain/paths';
+import {timeText} from '../../domain/timeText';
 import {freshWorld} from '../support/serverWorld';
 import {at} from '../support/world';
 
@@ -94,8 +95,14 @@ describe('submitting', () => {
 
   test('same-day follows the date in Manila while it is still yesterday in UTC', async () => {
     await world.goTo('Tue 07:00');
-    const id = await world.book(bea, {scheduledAt: at('Tue 11:00')});
+    const id = await world.assigned(bea, {scheduledAt: at('Tue 11:00')});
     const scheduledAt = Date.parse('2027-01-12T03:00:00Z');
+    await bea.call('bookings', 'askForHelp', {bookingId: id, requestId: 'r', message: 'Parking?'});
+    expect([await world.offersTo('liza'), await world.openCases()]).toMatchObject([
+      [{scheduledAt}],
+      [{scheduledAt}],
+    ]);
+    expect(timeText('en').dayAndTime(scheduledAt)).toBe('Tue, 12 Jan · 11:00 AM');
     expect(await world.booking(id)).toMatchObject({
       sameDay: true,
       total: 1200_00,
@@ -212,6 +219,23 @@ describe('an estimate', () => {
     expect(await world.moves()).toEqual(['hold 250000', 'capture 250000']);
     expect(await world.openCases()).toEqual([]);
     expect(phaseOf(await world.booking(bookingId))).toBe('working');
+  });
+
+  test('tells the customer once of a price that was sent twice', async () => {
+    await quote(2500_00);
+    await quote(2500_00);
+    expect((await world.newsFor('bea')).filter(kind => kind === 'quoteReady')).toHaveLength(1);
+  });
+
+  test('can still be paid after the pro has used up their corrections', async () => {
+    for (let count = 1; count <= 30; count++) await quote(count * 100_00);
+    await expect(quote(2500_00)).toBeRefused('tooManyAttempts');
+    await world.checkOut(await approve(3000_00), 'decline');
+    const {due} = await world.booking(bookingId);
+    await world.checkOut(
+      await bea.call('bookings', 'pay', {bookingId, dueId: due.id, ...attempt()}),
+    );
+    expect(await world.moves()).toEqual(['capture 300000']);
   });
 
   test('is cancelled at no charge when the price is rejected', async () => {

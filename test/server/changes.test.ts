@@ -1,5 +1,6 @@
 import {attempt} from '../../dev/sample/jobs';
 import {paths} from '../../domain/paths';
+import {recheckJobsOf} from '../../functions/src/bookings/dispatch';
 import {freshWorld} from '../support/serverWorld';
 import {at} from '../support/world';
 
@@ -107,12 +108,62 @@ test('a withdrawal with under an hour to go asks the customer for a new time, an
       pro: 'any',
       scheduledAt: at(time),
       total: 1000_00,
-      ...attempt(),
+      ...attempt('card'),
     });
   await expect(choose('Sat 10:00')).toBeRefused('slotTooSoon');
   expect(await choose('Sun 10:00')).toEqual({checkoutUrl: null});
+  expect((await world.booking(bookingId)).method).toBe('gcash');
   expect(await world.offersTo('rosa')).toHaveLength(1);
   expect(await world.openCases()).toEqual([]);
+});
+
+test('a choice left unmade past the start cancels the booking, with no offer of another time', async () => {
+  const bookingId = await world.assigned(bea);
+  await world.goTo('Sat 09:45');
+  await liza.call('bookings', 'withdraw', {bookingId, reason: 'Flat tyre'});
+  await world.pass(30);
+  expect(await world.newsFor('bea')).toEqual([
+    'cancelled',
+    'choiceNeeded',
+    'proAssigned',
+    'refunded',
+  ]);
+});
+
+describe('a pro who no longer qualifies for a job that they took', () => {
+  async function editLiza(fields) {
+    await world.db.doc(paths.provider('liza')).update(fields);
+    await recheckJobsOf(await world.server.context(), await world.get(paths.provider('liza')));
+  }
+
+  test('can neither set off nor begin until staff clear them', async () => {
+    const id = await world.assigned(bea);
+    for (const steps of [['setOff', 'arrive'], ['start']]) {
+      await editLiza({verified: false});
+      await expect(world.steps(id, ...steps)).toBeRefused('proIneligible');
+      await editLiza({verified: true});
+      await world.steps(id, ...steps);
+    }
+    expect((await world.booking(id)).status).toBe('in_progress');
+  });
+
+  test('has no times to move it to', async () => {
+    const bookingId = await world.assigned(bea);
+    await editLiza({categoryIds: ['nails']});
+    expect(await bea.call('bookings', 'proTimes', {bookingId})).toEqual({
+      standing: 'unavailable',
+      free: [],
+    });
+    await expect(move(bookingId, 'Sun 10:00')).toBeRefused('proUnavailable');
+  });
+
+  test('qualifies again when it moves to a day that their health check covers', async () => {
+    const id = await world.assigned(bea, {scheduledAt: at('Sun 10:00')});
+    await editLiza({healthCheckExpiresAt: '2027-01-09'});
+    expect(await world.openCases()).toMatchObject([{kind: 'proIneligible'}]);
+    await move(id, 'Sat 10:00');
+    expect(await world.openCases()).toEqual([]);
+  });
 });
 
 test('a job assigned by hand after its payment went back waits for payment, for 12 hours', async () => {

@@ -9,6 +9,10 @@ beforeEach(async () => {
 });
 
 const offeredTo = async id => (await world.booking(id)).round?.offer?.providerId ?? null;
+const jobsOf = async id =>
+  (await world.rows(world.db.collection('bookings').where('providerId', '==', id))).map(
+    job => job.id,
+  );
 const massage = time => ({variantId: 'massage-swedish-60', scheduledAt: at(time)});
 
 test('offers go by score and then by distance, and three declines leave the booking unmatched', async () => {
@@ -119,7 +123,11 @@ test('two bookings matched at the same instant never share the one pro', async (
   await world.accept(offers[0].bookingId);
   await world.pass(30);
   const {bookingId: other} = pages.find(({bookingId}) => bookingId !== offers[0].bookingId);
+  expect(await jobsOf('liza')).toEqual([offers[0].bookingId]);
+  expect(await world.offersTo('liza')).toHaveLength(1);
+  expect((await world.booking(other)).status).toBe('unmatched');
   expect(await world.openCases()).toMatchObject([{kind: 'unmatched', bookingId: other}]);
+  expect((await world.moves()).sort()).toEqual(['hold 100000', 'hold 100000', 'release 100000']);
   expect(await world.payments(other)).toMatchObject([
     {status: 'refunded', gatewayState: 'released'},
   ]);
@@ -142,6 +150,7 @@ test("staff cannot assign over a pro's offer, before, during or after its accept
   await refused();
   await Promise.all([refused(), world.accept(offered)]);
   await refused();
-  expect((await world.booking(offered)).providerId).toBe('liza');
-  expect(await world.openCases()).toMatchObject([{bookingId: stuck}]);
+  expect(await jobsOf('liza')).toEqual([offered]);
+  expect((await world.booking(stuck)).status).toBe('unmatched');
+  expect(await world.openCases()).toMatchObject([{kind: 'unmatched', bookingId: stuck}]);
 });

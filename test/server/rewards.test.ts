@@ -23,6 +23,7 @@ describe('a loyalty discount', () => {
     await world.completed(bea);
     world.gatewayCalls.length = 0;
   });
+  const newMoves = async () => (await world.moves()).slice(1);
 
   test('goes to one of two bookings submitted at once, and the other is told its real total', async () => {
     const orders = [await world.order(bea), await world.order(bea)];
@@ -33,8 +34,20 @@ describe('a loyalty discount', () => {
     expect(results.filter(({reason}) => reason)).toMatchObject([
       {reason: {code: 'totalChanged', params: {total: 1000_00}}},
     ]);
-    expect((await world.booking(won.value.bookingId)).total).toBe(600_00);
-    await expect(world.submit(bea, {total: 600_00})).toBeRefused('totalChanged');
+    await world.checkOut(won.value);
+    await world.book(bea, {total: 1000_00});
+    expect(await newMoves()).toEqual(['capture 60000', 'capture 100000']);
+    expect(await world.discountsOf('bea')).toMatchObject([{usedOnBookingId: won.value.bookingId}]);
+  });
+
+  test('is tied to its booking while that is still unpaid', async () => {
+    const second = await world.order(bea);
+    const {bookingId} = await world.submit(bea);
+    await expect(bea.call('bookings', 'submit', second)).toBeRefused('totalChanged', {
+      total: 1000_00,
+    });
+    expect((await world.gateway.entries()).slice(1)).toMatchObject([{amount: 600_00}]);
+    expect(await world.discountsOf('bea')).toMatchObject([{usedOnBookingId: bookingId}]);
   });
 
   test('stays with its booking through a declined card and a retry', async () => {
@@ -50,12 +63,16 @@ describe('a loyalty discount', () => {
       {status: 'failed'},
       {status: 'authorised', amount: 600_00},
     ]);
+    expect((await world.booking(bookingId)).status).toBe('matching');
+    expect(await newMoves()).toEqual(['capture 60000']);
   });
 
   test('comes back when a declined payment is never retried', async () => {
     const page = await world.submit(bea, {method: 'card'});
     await world.checkOut(page, 'decline');
-    await world.pass(15);
+    await world.pass(14);
+    expect((await world.booking(page.bookingId)).status).toBe('requested');
+    await world.pass(1);
     expect((await world.booking(page.bookingId)).status).toBe('cancelled');
     expect(await world.discountsOf('bea')).toMatchObject([
       {status: 'available', usedOnBookingId: null},
@@ -67,9 +84,10 @@ describe('a loyalty discount', () => {
     const {bookingId, checkoutUrl} = await world.submit(bea, laundry);
     expect([checkoutUrl, await world.booking(bookingId)]).toMatchObject([
       null,
-      {status: 'matching', total: 0, discount: 380_00},
+      {status: 'matching', total: 0, discount: 380_00, due: null},
     ]);
     await bea.call('bookings', 'cancel', {bookingId});
+    expect(await world.discountsOf('bea')).toMatchObject([{status: 'available'}]);
 
     expect(await world.booking(await world.completed(bea, laundry))).toMatchObject({
       total: 0,

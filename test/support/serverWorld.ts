@@ -20,15 +20,20 @@ export function memoryLedger() {
   };
 }
 
-/** `faults.call(name)` says how a gateway call goes: `refused`, `down`, `lostReply`, or else well. */
+/** An outside service that a test made fail. */
+export class Outage extends Error {
+  name = 'Outage';
+}
+
+/** `faults.call` says how a gateway call goes: `refused`, `down`, `lostReply`, or else well. */
 function withFaults(service, faults, calls) {
   const faulty = name => async request => {
     calls.push(name);
-    const fault = faults.call(name);
+    const fault = faults.call(name, request);
     if (fault === 'refused') throw new GatewayRefusal('Refused');
-    if (fault === 'down') throw new Error('Timed out before acting');
+    if (fault === 'down') throw new Outage('Timed out before acting');
     const reply = await service[name](request);
-    if (fault === 'lostReply') throw new Error('Timed out after acting');
+    if (fault === 'lostReply') throw new Outage('Timed out after acting');
     return reply;
   };
   const names = ['createCheckout', 'lookUp', 'capture', 'release', 'refund'];
@@ -42,7 +47,11 @@ export function createServerWorld(ports = {}) {
   let now = START;
   const clock = {now: async () => now, set: async time => void (now = time)};
 
-  const faults = {call: _name => null, refund: () => 'done', holdWebhook: () => false};
+  const faults = {
+    call: (_name, _request) => null,
+    refund: () => 'done',
+    holdWebhook: _webhook => false,
+  };
   const webhooks = [];
   const deliver = ({body, headers}) => server.webhook(Buffer.from(body), headers);
   const gateway = createGateway({
@@ -52,7 +61,7 @@ export function createServerWorld(ports = {}) {
     refundOutcome: () => faults.refund(),
     async deliver(webhook) {
       webhooks.push(webhook);
-      if (!faults.holdWebhook()) await deliver(webhook);
+      if (!faults.holdWebhook(webhook)) await deliver(webhook);
     },
   });
 

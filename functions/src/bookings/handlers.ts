@@ -7,7 +7,7 @@ import type {Handlers, UserContext} from '../core/context';
 import {read} from '../core/store';
 import {throttle} from '../core/throttle';
 import {proTimes, takenSlots} from '../matching/times';
-import {gatewayOf, lookUpAttempts, openCheckout} from '../payments/gateway';
+import {checkAttempts, gatewayOf, openCheckout} from '../payments/gateway';
 import {submit} from './submit';
 import {changeBooking, followUp} from './timers';
 
@@ -47,8 +47,7 @@ export const bookingHandlers: Handlers<typeof bookingActions> = {
   async checkPayment(context, {bookingId}) {
     const booking = await read(context, paths.booking(bookingId));
     if (booking?.customerId !== context.user.id) refuse('notFound');
-    const checked = await lookUpAttempts(context, booking).catch(() => refuse('gatewayDown'));
-    await followUp(context, checked);
+    await followUp(context, await checkAttempts(context, booking));
   },
   reschedule: event('reschedule'),
   cancel: event('cancel'),

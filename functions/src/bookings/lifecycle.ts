@@ -4,20 +4,24 @@ import {needsOf} from '../../../domain/lifecycle/needs';
 import type {Booking} from '../../../domain/model/booking';
 import {paths} from '../../../domain/paths';
 import type {Context} from '../core/context';
+import {noting, type Facts} from '../core/log';
 import {transact} from '../core/store';
 
 /** One event in one transaction: read what it needs, ask the domain, write it all together. */
-export const commitEvent = (
+export function commitEvent(
   context: Context,
   bookingId: string,
   actor: Actor,
   event: BookingEvent,
-): Promise<Booking> =>
-  transact(context, async ({records, load}) => {
+): Promise<Booking> {
+  const facts: Facts = {bookingId, event: event.type};
+  return transact(context, async ({records, load}) => {
     const {now} = records;
     await load(paths.booking(bookingId));
     const booking = records.get(paths.booking(bookingId));
+    facts.booking = booking.code;
     await load(...needsOf(booking, event, now));
     applyEvent({booking, records, actor, now}, event);
     return booking;
-  });
+  }).catch(noting(facts));
+}

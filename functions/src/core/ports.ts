@@ -1,7 +1,9 @@
 import type {GatewayReport, PaymentMethod} from '../../../domain/model/payment';
 
 /** The gateway's definite "no". Any other error leaves the outcome unknown. */
-export class GatewayRefusal extends Error {}
+export class GatewayRefusal extends Error {
+  override readonly name = 'GatewayRefusal';
+}
 
 export interface CheckoutRequest {
   /** Also the idempotency key: asking again gives the same page. */
@@ -22,7 +24,7 @@ export interface MoneyRequest {
 /** Amounts are centavos. Each money call answers with the payment as it then stands. */
 export interface PaymentService {
   createCheckout(request: CheckoutRequest): Promise<{url: string}>;
-  /** Null if the gateway never heard of it. A page that has expired is `declined`. */
+  /** Null if the gateway never heard of it. `declined` is a page that can no longer be paid. */
   lookUp(paymentId: string): Promise<GatewayReport | null>;
   capture(request: MoneyRequest): Promise<GatewayReport>;
   release(request: MoneyRequest): Promise<GatewayReport>;

@@ -4,6 +4,7 @@ import type {Action} from '../../../domain/api/action';
 import {paths} from '../../../domain/paths';
 import {refuse} from '../../../domain/refusal';
 import type {Caller, Context, Handlers} from './context';
+import {noting} from './log';
 import {read} from './store';
 
 export type AllHandlers = {[S in Subject]: Handlers<(typeof api)[S]>};
@@ -46,5 +47,6 @@ export async function route(
   if (!action || !handler) refuse('badInput', {field: 'action'});
 
   const user = await admitCaller(context, action, caller);
-  return handler({...context, ...caller, user}, parse(action.input, input));
+  const run = async () => handler({...context, ...caller, user}, parse(action.input, input));
+  return run().catch(noting({action: name}));
 }

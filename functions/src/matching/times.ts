@@ -1,6 +1,12 @@
 /** Which times pros have free. */
 import type {Input, Output} from '../../../domain/api';
-import {canBeAsked, healthValid, isFree, standingOf} from '../../../domain/matching';
+import {
+  canBeAsked,
+  healthValid,
+  isFree,
+  servesCategory,
+  standingOf,
+} from '../../../domain/matching';
 import type {Provider} from '../../../domain/model/provider';
 import {paths} from '../../../domain/paths';
 import {serviceFrom} from '../../../domain/pricing';
@@ -64,6 +70,7 @@ export async function proTimes(
 
   // A pro who has the job already is only moving it, whether or not they take new offers.
   const moving = booking.open && booking.providerId !== null;
+  if (moving && !servesCategory(pro, booking)) return {standing: 'unavailable', free: []};
   const standing = moving
     ? 'open'
     : standingOf(pro, {...job, point: input.point ?? job.point}, now);

@@ -3,7 +3,7 @@ import {SERVER, type Events} from '../../../domain/lifecycle/events';
 import {bookingIdOf, nextCall, paymentIdOf} from '../../../domain/lifecycle/gateway';
 import {APP_SCHEME, bookingPath} from '../../../domain/links';
 import type {Booking} from '../../../domain/model/booking';
-import type {GatewayReport, Payment, PaymentMethod} from '../../../domain/model/payment';
+import type {GatewayReport, Payment} from '../../../domain/model/payment';
 import {paths} from '../../../domain/paths';
 import {PAYMENT_LIFE} from '../../../domain/policy';
 import {refuse} from '../../../domain/refusal';
@@ -11,7 +11,7 @@ import {commitEvent} from '../bookings/lifecycle';
 import type {Context} from '../core/context';
 import {logFailure} from '../core/log';
 import {GatewayRefusal, type PaymentService} from '../core/ports';
-import {readAll} from '../core/store';
+import {read, readAll} from '../core/store';
 
 type Answer = Events['gatewayAnswered'];
 
@@ -20,20 +20,22 @@ export const gatewayOf = ({ports}: Context): PaymentService => ports.payments ??
 export const recordAnswer = (context: Context, answer: Answer): Promise<Booking> =>
   commitEvent(context, bookingIdOf(answer.paymentId), SERVER, {type: 'gatewayAnswered', ...answer});
 
-/** The page for a request's attempt, or null if that attempt is not the one now wanted. */
+/** The page for a request's attempt, or null unless that attempt can pay what is now due. */
 export async function openCheckout(
   context: Context,
   booking: Booking,
-  request: {requestId: string; method: PaymentMethod; returnTo: 'web' | 'app'},
+  request: {requestId: string; returnTo: 'web' | 'app'},
 ): Promise<string | null> {
   const paymentId = paymentIdOf(booking.id, request.requestId);
-  if (!booking.due || booking.due.declined || booking.paymentIds.at(-1) !== paymentId) return null;
+  // A repeated request can name an attempt that is over, and whose page nothing would watch.
+  const payment = booking.due && (await read(context, paths.payment(paymentId)));
+  if (payment?.status !== 'pending' || payment.dueId !== booking.due?.id) return null;
   const home = (request.returnTo === 'web' && context.ports.webUrl) || APP_SCHEME;
   try {
     const {url} = await gatewayOf(context).createCheckout({
       paymentId,
-      amount: booking.due.amount,
-      method: booking.method,
+      amount: payment.amount,
+      method: payment.method,
       description: `${booking.code} · ${booking.service.name.en}`,
       returnUrl: home + bookingPath(booking.id),
     });
@@ -78,4 +80,13 @@ export async function lookUpAttempts(context: Context, booking: Booking): Promis
       latest = await recordAnswer(context, answer);
   }
   return latest;
+}
+
+/** For the customer who has come back from a payment page. */
+export async function checkAttempts(context: Context, booking: Booking): Promise<Booking> {
+  gatewayOf(context);
+  return lookUpAttempts(context, booking).catch(error => {
+    logFailure('A payment could not be checked', {booking: booking.code}, error);
+    return refuse('gatewayDown');
+  });
 }
