@@ -3,6 +3,7 @@ import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
 import type {Reply, Subject} from '../../domain/api';
 import {accountHandlers} from './accounts/handlers';
+import {accountTasks} from './accounts/tasks';
 import {alertTasks} from './alerts/tasks';
 import {dispatchHandlers} from './bookings/dispatch';
 import {bookingHandlers} from './bookings/handlers';
@@ -25,7 +26,7 @@ const handlers: AllHandlers = {
   staff: {...staffHandlers, ...dispatchHandlers},
 };
 
-const tasks: Context['tasks'] = {gateway: settlePayment, ...alertTasks};
+const tasks: Context['tasks'] = {gateway: settlePayment, ...alertTasks, ...accountTasks};
 
 /** The whole server as plain functions, with no Cloud Functions around it. */
 export function createServer(app: App, ports: Ports) {

@@ -3,6 +3,7 @@ import {Image, Modal, View, type ImageStyle} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {PHOTO_LIMITS, type PhotoLimits} from '../../domain/model/basics';
 import {useRequestPhoto} from '../hooks/useBookings';
+import {useModalTurn} from '../hooks/useModalTurn';
 import {useWords} from '../hooks/useWords';
 import {platform} from '../platform/current';
 import type {Photo, PhotoSource} from '../platform/types';
@@ -16,24 +17,50 @@ import {Sheet} from './Sheet';
 import {Touchable} from './Touchable';
 
 /** A small photo that opens full screen. Without data it holds the photo's place. */
-export function Thumbnail({data, size}: {data?: string; size?: Pick<ImageStyle, 'width' | 'height'>}) {
+export function Thumbnail({
+  data,
+  size,
+}: {
+  data?: string;
+  size?: Pick<ImageStyle, 'width' | 'height'>;
+}) {
   const styles = useStyles();
   const {t} = useWords();
   const {top} = useSafeAreaInsets();
   const [open, setOpen] = useState(false);
-  if (!data) return <View style={[styles.thumbnail, size]}><Icon name="image-outline" /></View>;
+  const showing = useModalTurn({open});
+  if (!data)
+    return (
+      <View style={[styles.thumbnail, size]}>
+        <Icon name="image-outline" />
+      </View>
+    );
 
   const close = () => setOpen(false);
   return (
     <>
-      <Touchable aria-label={t('common.photo.view')} onPress={() => setOpen(true)} style={[styles.thumbnail, size]}>
+      <Touchable
+        aria-label={t('common.photo.view')}
+        onPress={() => setOpen(true)}
+        style={[styles.thumbnail, size]}
+      >
         <Image source={jpegSource(data)} style={styles.fill} />
       </Touchable>
-      {open && (
+      {showing && (
         <Modal statusBarTranslucent aria-label={t('common.photo.name')} onRequestClose={close}>
           <View style={styles.stage}>
-            <Image source={jpegSource(data)} aria-label={t('common.photo.name')} resizeMode="contain" style={styles.fill} />
-            <IconButton icon="close" label={t('common.close')} onPress={close} style={[styles.close, {top: top + 12}]} />
+            <Image
+              source={jpegSource(data)}
+              aria-label={t('common.photo.name')}
+              resizeMode="contain"
+              style={styles.fill}
+            />
+            <IconButton
+              icon="close"
+              label={t('common.close')}
+              onPress={close}
+              style={[styles.close, {top: top + 12}]}
+            />
           </View>
         </Modal>
       )}
@@ -49,7 +76,9 @@ const RequestPhoto = ({bookingId, photoId}: {bookingId: string; photoId: string}
 export const RequestPhotos = ({bookingId, photoIds}: {bookingId: string; photoIds: string[]}) =>
   photoIds.length > 0 && (
     <Row wrap gap={8}>
-      {photoIds.map(id => <RequestPhoto key={id} bookingId={bookingId} photoId={id} />)}
+      {photoIds.map(id => (
+        <RequestPhoto key={id} bookingId={bookingId} photoId={id} />
+      ))}
     </Row>
   );
 
@@ -74,16 +103,40 @@ export function PhotoPickerSheet({limits = PHOTO_LIMITS, onPicked, onClose}: Pic
 
   return (
     <Sheet title={t('common.photo.add')} onClose={onClose}>
-      <Problem text={(state === 'refused' || state === 'unreadable') && t(`common.photo.${state}`)} />
-      {state === 'refused' && openSettings && <Button label={t('common.openSettings')} onPress={openSettings} />}
-      <Button look="tonal" icon="camera-outline" label={t('common.photo.camera')} busy={state === 'camera'} onPress={() => pick('camera')} />
-      <Button look="tonal" icon="image-outline" label={t('common.photo.library')} busy={state === 'library'} onPress={() => pick('library')} />
+      <Problem
+        text={(state === 'refused' || state === 'unreadable') && t(`common.photo.${state}`)}
+      />
+      {state === 'refused' && openSettings && (
+        <Button label={t('common.openSettings')} onPress={openSettings} />
+      )}
+      <Button
+        look="tonal"
+        icon="camera-outline"
+        label={t('common.photo.camera')}
+        busy={state === 'camera'}
+        onPress={() => pick('camera')}
+      />
+      <Button
+        look="tonal"
+        icon="image-outline"
+        label={t('common.photo.library')}
+        busy={state === 'library'}
+        onPress={() => pick('library')}
+      />
     </Sheet>
   );
 }
 
 const useStyles = themed(({colours}) => ({
-  thumbnail: {width: 80, height: 80, alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: RADIUS.chip, backgroundColor: colours.sunk},
+  thumbnail: {
+    width: 80,
+    height: 80,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS.chip,
+    backgroundColor: colours.sunk,
+  },
   fill: {width: '100%', height: '100%'},
   stage: {flex: 1, backgroundColor: THEMES.dark.colours.background},
   close: {position: 'absolute', left: GUTTER},

@@ -9,6 +9,8 @@ import {Touchable, type TouchableProps} from './Touchable';
 
 interface RowProps {
   title: string;
+  /** At the end of the title's line, such as a price. */
+  value?: string;
   detail?: string | null;
   /** Shown on a tinted disc, unless there is a `leading`. */
   icon?: IconName;
@@ -21,20 +23,31 @@ interface RowProps {
 
 /** A row of a list. One that can be tapped ends in a chevron, unless it has its own `trailing`. */
 export function ListRow(props: RowProps & Partial<TouchableProps>) {
-  const {title, detail, icon, tone, leading, trailing, light, onPress, ...rest} = props;
+  const {title, value, detail, icon, tone, leading, trailing, light, onPress, ...rest} = props;
   const styles = useStyles();
   const content = (
     <>
       {leading ?? (icon && <IconDisc name={icon} tone={tone} />)}
       <Column grow>
-        <Text kind={light ? 'body' : 'strong'} colour={tone === 'danger' ? tone : 'text'}>{title}</Text>
+        <Row spread align="flex-start">
+          <Text kind={light ? 'body' : 'strong'} colour={tone === 'danger' ? tone : 'text'}>
+            {title}
+          </Text>
+          {!!value && (
+            <Text kind="strong" style={styles.amount}>
+              {value}
+            </Text>
+          )}
+        </Row>
         {!!detail && <Caption>{detail}</Caption>}
       </Column>
       {trailing === undefined ? onPress && <Icon name="chevron-right" /> : trailing}
     </>
   );
   return onPress ? (
-    <Touchable {...rest} onPress={onPress} style={styles.row}>{content}</Touchable>
+    <Touchable {...rest} onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
   ) : (
     <View style={styles.row}>{content}</View>
   );
@@ -53,20 +66,36 @@ const choice = ({checked, onChange, ...row}: ChoiceProps) => ({
 });
 
 export const CheckMark = ({checked}: {checked: boolean}) => (
-  <Icon name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'} size={24} colour={checked ? 'primary' : 'muted'} />
+  <Icon
+    name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+    size={24}
+    colour={checked ? 'primary' : 'muted'}
+  />
 );
 
 /** Its box leads, or trails when the row has an icon. */
 export function CheckRow(props: ChoiceProps) {
   const box = <CheckMark checked={props.checked} />;
-  return <ListRow role="checkbox" {...(props.icon ? {trailing: box} : {leading: box, trailing: null})} {...choice(props)} />;
+  return (
+    <ListRow
+      role="checkbox"
+      {...(props.icon ? {trailing: box} : {leading: box, trailing: null})}
+      {...choice(props)}
+    />
+  );
 }
 
 export const RadioRow = (props: ChoiceProps) => (
   <ListRow
     role="radio"
     {...choice(props)}
-    trailing={<Icon name={props.checked ? 'radiobox-marked' : 'radiobox-blank'} size={24} colour={props.checked ? 'primary' : 'muted'} />}
+    trailing={
+      <Icon
+        name={props.checked ? 'radiobox-marked' : 'radiobox-blank'}
+        size={24}
+        colour={props.checked ? 'primary' : 'muted'}
+      />
+    }
   />
 );
 
@@ -83,7 +112,15 @@ export function SwitchRow(props: ChoiceProps) {
 }
 
 /** An icon and a line: a booking's time, or its place. */
-export const IconLine = ({icon, text, children}: {icon: IconName; text: string; children?: ReactNode}) => (
+export const IconLine = ({
+  icon,
+  text,
+  children,
+}: {
+  icon: IconName;
+  text: string;
+  children?: ReactNode;
+}) => (
   <Row gap={10}>
     <Icon name={icon} size={20} />
     <Text grow>{text}</Text>
@@ -104,13 +141,29 @@ export function Fact({label, value, kind = 'detail', colour}: FactProps) {
   const size = kind === 'total' ? 'heading' : 'body';
   return (
     <Row spread align="baseline" wrap={kind === 'total'}>
-      {kind === 'detail' ? <Caption style={styles.factLabel}>{label}</Caption> : <Text kind={size} colour={kind === 'amount' ? colour : 'text'}>{label}</Text>}
-      <Text kind={size} colour={colour} align="right" style={kind === 'amount' && styles.amount}>{value}</Text>
+      {kind === 'detail' ? (
+        <Caption style={styles.factLabel}>{label}</Caption>
+      ) : (
+        <Text kind={size} colour={kind === 'amount' ? colour : 'text'}>
+          {label}
+        </Text>
+      )}
+      <Text kind={size} colour={colour} align="right" style={kind === 'amount' && styles.amount}>
+        {value}
+      </Text>
     </Row>
   );
 }
 
-export const Bullets = ({lines, icon = 'check', colour = 'success'}: {lines: string[]; icon?: IconName; colour?: Colour}) => (
+export const Bullets = ({
+  lines,
+  icon = 'check',
+  colour = 'success',
+}: {
+  lines: string[];
+  icon?: IconName;
+  colour?: Colour;
+}) => (
   <Column gap={8}>
     {lines.map(line => (
       <Row key={line} gap={10} align="flex-start">

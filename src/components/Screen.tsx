@@ -1,14 +1,15 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useNavigation} from '@react-navigation/native';
-import {use, type ReactNode, type Ref} from 'react';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {use, useState, type ReactNode, type Ref} from 'react';
+import {KeyboardAvoidingView, ScrollView, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useWords} from '../hooks/useWords';
 import {useOnline} from '../store/connection';
-import {COLUMN, GUTTER, themed, useTheme} from '../theme';
+import {COLUMN, GUTTER, TARGET, themed, useTheme} from '../theme';
 import {Gradient, useWide, WideBackdrop} from './Backdrop';
 import {IconButton} from './Button';
 import {Column, Row} from './Layout';
+import {ScrollLock} from './map/scrollLock';
 import {Notice} from './Notice';
 import {TAB_BAR_ROOM} from './TabBar';
 import {Caption, Text} from './Text';
@@ -21,7 +22,11 @@ export function Page({children}: {children: ReactNode}) {
   return (
     <View style={styles.window}>
       {wide && <WideBackdrop />}
-      <KeyboardAvoidingView role="main" behavior="padding" style={[styles.column, wide && styles.wideColumn]}>
+      <KeyboardAvoidingView
+        role="main"
+        behavior="padding"
+        style={[styles.column, wide && styles.wideColumn]}
+      >
         <Gradient from={colours.sky} to={colours.background} height={300} />
         {children}
       </KeyboardAvoidingView>
@@ -66,6 +71,9 @@ export interface ScreenProps {
   children: ReactNode;
 }
 
+/** About how wide a letter of a large title is. A title that would wrap is set smaller. */
+const TITLE_LETTER = 13.5;
+
 export function Screen(props: ScreenProps) {
   const {title, subtitle, root, eyebrow, aside, onBack, footer, fixed, children} = props;
   const styles = useStyles();
@@ -73,14 +81,28 @@ export function Screen(props: ScreenProps) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const content = useContentStyle();
+  const [locked, setLocked] = useState(false);
+  const {width, fontScale} = useWindowDimensions();
+  const large =
+    root && title.length * TITLE_LETTER * fontScale < Math.min(width, COLUMN) - 2 * GUTTER - TARGET;
 
   return (
     <Page>
       <Row gap={10} style={[styles.header, {paddingTop: insets.top + 12}]}>
-        {!root && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack ?? navigation.goBack} />}
+        {!root && (
+          <IconButton
+            icon="arrow-left"
+            label={t('common.back')}
+            onPress={onBack ?? navigation.goBack}
+          />
+        )}
         <Column grow>
           {eyebrow}
-          {!!title && <Text kind={root ? 'title' : 'heading'} role="heading" aria-level={1} numberOfLines={2}>{title}</Text>}
+          {!!title && (
+            <Text kind={large ? 'title' : 'heading'} role="heading" aria-level={1}>
+              {title}
+            </Text>
+          )}
           {!!subtitle && <Caption>{subtitle}</Caption>}
         </Column>
         {aside}
@@ -89,11 +111,21 @@ export function Screen(props: ScreenProps) {
       {fixed ? (
         <Column grow>{children}</Column>
       ) : (
-        <ScrollView ref={props.scrollRef} tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={content}>
-          {children}
+        <ScrollView
+          ref={props.scrollRef}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          scrollEnabled={!locked}
+          contentContainerStyle={content}
+        >
+          <ScrollLock value={setLocked}>{children}</ScrollLock>
         </ScrollView>
       )}
-      {!!footer && <View style={[styles.footer, {paddingBottom: Math.max(insets.bottom, GUTTER)}]}>{footer}</View>}
+      {!!footer && (
+        <View style={[styles.footer, {paddingBottom: Math.max(insets.bottom, GUTTER)}]}>
+          {footer}
+        </View>
+      )}
     </Page>
   );
 }
@@ -105,5 +137,12 @@ const useStyles = themed(({colours, raisedShadow}) => ({
   header: {paddingHorizontal: GUTTER, paddingBottom: 8, minHeight: 64},
   banner: {paddingHorizontal: GUTTER, paddingBottom: 8},
   content: {flexGrow: 1, gap: 12, paddingHorizontal: GUTTER, paddingTop: 4},
-  footer: {gap: 8, paddingHorizontal: GUTTER, paddingTop: 12, borderTopWidth: 1, borderColor: colours.line, backgroundColor: colours.card},
+  footer: {
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingTop: 12,
+    borderTopWidth: 1,
+    borderColor: colours.line,
+    backgroundColor: colours.card,
+  },
 }));

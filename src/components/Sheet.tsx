@@ -1,6 +1,15 @@
 import type {ReactNode} from 'react';
-import {Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useModalTurn} from '../hooks/useModalTurn';
 import {between, useMotion} from '../hooks/useMotion';
 import {useWords} from '../hooks/useWords';
 import {COLUMN, GUTTER, themed} from '../theme';
@@ -16,11 +25,15 @@ export interface SheetProps {
   onClose: () => void;
   /** Pinned under the content. */
   footer?: ReactNode;
+  /** It waits for other sheets to close, and a stray tap beside it doesn't dismiss it. */
+  unprompted?: boolean;
   children?: ReactNode;
 }
 
 /** Rises over the screen for as long as it is rendered. In a wide window it is a dialog. */
-export function Sheet({title, header, onClose, footer, children}: SheetProps) {
+export const Sheet = (props: SheetProps) => useModalTurn(props) && <Panel {...props} />;
+
+function Panel({title, header, onClose, footer, unprompted, children}: SheetProps) {
   const styles = useStyles();
   const {t} = useWords();
   const insets = useSafeAreaInsets();
@@ -28,17 +41,52 @@ export function Sheet({title, header, onClose, footer, children}: SheetProps) {
   const translateY = between(useMotion(1, {from: 0}), 48, 0);
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centred, {paddingTop: insets.top + 24}]}>
-        <Animated.View style={[styles.panel, wide && styles.dialog, {paddingBottom: Math.max(insets.bottom, GUTTER), transform: [{translateY}]}]}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, wide && styles.centred, {paddingTop: insets.top + 24}]}
+      >
+        <Animated.View
+          style={[
+            styles.panel,
+            wide && styles.dialog,
+            {paddingBottom: Math.max(insets.bottom, GUTTER), transform: [{translateY}]},
+          ]}
+        >
           <Row gap={4} style={styles.header}>
-            <Column grow>{header ?? <Text kind="heading" role="heading" aria-level={2}>{title}</Text>}</Column>
-            <IconButton bare icon="close" colour="muted" label={t('common.close')} onPress={onClose} />
+            <Column grow>
+              {header ?? (
+                <Text kind="heading" role="heading" aria-level={2}>
+                  {title}
+                </Text>
+              )}
+            </Column>
+            <IconButton
+              bare
+              icon="close"
+              colour="muted"
+              label={t('common.close')}
+              onPress={onClose}
+            />
           </Row>
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>{children}</ScrollView>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
           {!!footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        {!unprompted && (
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        )}
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -47,9 +95,22 @@ export function Sheet({title, header, onClose, footer, children}: SheetProps) {
 const CORNER = 28;
 
 const useStyles = themed(({colours}) => ({
-  scrim: {flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colours.scrim},
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: colours.scrim,
+  },
   centred: {justifyContent: 'center'},
-  panel: {zIndex: 1, flexShrink: 1, width: '100%', maxWidth: COLUMN, borderTopLeftRadius: CORNER, borderTopRightRadius: CORNER, backgroundColor: colours.card},
+  panel: {
+    zIndex: 1,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: COLUMN,
+    borderTopLeftRadius: CORNER,
+    borderTopRightRadius: CORNER,
+    backgroundColor: colours.card,
+  },
   dialog: {marginBottom: 24, borderBottomLeftRadius: CORNER, borderBottomRightRadius: CORNER},
   header: {paddingTop: 14, paddingBottom: 6, paddingLeft: GUTTER, paddingRight: 6},
   content: {gap: 12, paddingHorizontal: GUTTER, paddingVertical: 4},

@@ -13,6 +13,7 @@ export * from './Help';
 export * from './Icon';
 export * from './Layout';
 export * from './List';
+export * from './map/PinPicker';
 export * from './map/PlaceMap';
 export * from './Notice';
 export * from './Photos';

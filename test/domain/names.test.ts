@@ -14,3 +14,12 @@ test.each([
   expect(firstName(name)).toBe(first);
   expect(publicName(name)).toBe(shown);
 });
+
+test.each([
+  ['Bea\u00a0Santos', 'Bea S.'],
+  ['Bea\nSantos', 'Bea S.'],
+  ['JR Santos', 'JR S.'],
+  ['Jr', 'Jr'],
+])('%j is shown as %s, and never with its surname', (name, shown) => {
+  expect(publicName(name)).toBe(shown);
+});

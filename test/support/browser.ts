@@ -92,6 +92,7 @@ export const test = base.extend({
           width = 390,
           height = 844,
           panel = false,
+          textScale = 1,
           ...options
         } = {},
       ) => {
@@ -108,12 +109,20 @@ export const test = base.extend({
         await context.addInitScript(
           wanted => {
             if (!location.host) return;
+            if (wanted.textScale !== 1) {
+              // As a phone's text-size setting does, this grows the words and nothing else.
+              const sheet = new CSSStyleSheet();
+              sheet.replaceSync(
+                `[dir=auto]:not([role=tab] *, [aria-hidden] *) { zoom: ${wanted.textScale} }`,
+              );
+              document.adoptedStyleSheets.push(sheet);
+            }
             if (!wanted.panel) localStorage.hideDevPanel = 'yes';
             localStorage['ginhawa/1/device/preferences'] ??= JSON.stringify({
               language: wanted.language,
             });
           },
-          {language, panel},
+          {language, panel, textScale},
         );
         context.on('weberror', error => errors.push(error.error().stack));
         context.on('console', message => {

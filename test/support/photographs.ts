@@ -5,6 +5,7 @@ const LOOKS = {
   light: {width: 390, height: 844},
   dark: {width: 320, height: 700, dark: true, language: 'fil'},
   wide: {width: 1280, height: 800},
+  large: {width: 360, height: 760, language: 'fil', textScale: 1.3},
 };
 
 /** Words that run off the window, or out of their own box, other than in a sideways scroller. */

@@ -16,6 +16,7 @@ import {
 } from '../../components';
 import {useNow} from '../../hooks/useNow';
 import {useWords} from '../../hooks/useWords';
+import {UnreadBadge} from '../common/chat/ContactButtons';
 
 /** A booking in a list. `children` are its buttons. */
 export function BookingCard({booking, children}: {booking: Booking; children?: ReactNode}) {
@@ -44,6 +45,7 @@ export function BookingCard({booking, children}: {booking: Booking; children?: R
               </Text>
             </Row>
           </Column>
+          <UnreadBadge booking={booking} />
           <Icon name="chevron-right" />
         </Row>
       </Touchable>

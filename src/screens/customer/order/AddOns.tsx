@@ -1,7 +1,7 @@
 import {Fragment} from 'react';
 import type {AddOn} from '../../../../domain/model/catalogue';
 import {formatPesos} from '../../../../domain/money';
-import {Card, CheckRow, Divider, Section, SwitchRow, Text} from '../../../components';
+import {Card, CheckRow, Divider, Section, SwitchRow} from '../../../components';
 import {useWords} from '../../../hooks/useWords';
 
 interface Props {
@@ -24,7 +24,7 @@ export function AddOns({addOns, chosen, onChange}: Props) {
               detail={[minutes > 0 && `+${when.length(minutes)}`, say(covers)]
                 .filter(Boolean)
                 .join(' · ')}
-              trailing={<Text kind="strong">{formatPesos(price)}</Text>}
+              value={formatPesos(price)}
               checked={chosen.includes(id)}
               onChange={on => onChange(on ? [...chosen, id] : chosen.filter(other => other !== id))}
             />

@@ -59,17 +59,18 @@ export function RebookForm({again, terms, onPage}: Props & {onPage: (page: Page)
       <Card tone="muted" style={styles.service}>
         <Row>
           <ArtTile art={service.art} size={44} />
-          <Row grow wrap spread gap={4}>
-            <Column style={styles.name}>
-              <Text kind="strong">{say(service.name)}</Text>
+          <Column grow>
+            <Text kind="strong">{say(service.name)}</Text>
+            <Row wrap spread gap={4}>
               {service.addOns.length > 0 && <Caption>{names(service.addOns)}</Caption>}
-            </Column>
-            <Badge
-              tone="success"
-              icon="lock-outline"
-              label={t(service.pricingType === 'fixed' ? 'rebook.samePrice' : 'rebook.sameRange')}
-            />
-          </Row>
+
+              <Badge
+                tone="success"
+                icon="lock-outline"
+                label={t(service.pricingType === 'fixed' ? 'rebook.samePrice' : 'rebook.sameRange')}
+              />
+            </Row>
+          </Column>
         </Row>
       </Card>
       <Notice
@@ -176,6 +177,5 @@ export function RebookFooter({again, terms, onPay}: Props & {onPay: () => unknow
 
 const styles = StyleSheet.create({
   service: {padding: 11},
-  name: {maxWidth: '100%'},
   lines: {paddingTop: 4, paddingBottom: 8},
 });

@@ -26,6 +26,7 @@ function Burst({reward, onClose}: {reward: Discount; onClose: () => void}) {
   };
   return (
     <Sheet
+      unprompted
       title={t('rewards.earned.thanks')}
       onClose={onClose}
       footer={<Button label={t('rewards.earned.close')} onPress={onClose} />}
