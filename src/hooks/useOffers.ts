@@ -1,12 +1,10 @@
-import {useEffect, useRef, useSyncExternalStore} from 'react';
+import {useSyncExternalStore} from 'react';
 import type {Input} from '../../domain/api';
 import {Refusal} from '../../domain/refusal';
 import {SECOND} from '../../domain/time';
-import {platform} from '../platform/current';
 import {call} from '../services/api';
 import {serverNow} from '../services/clock';
 import {openOffersFeed} from '../services/pro';
-import {usePreferences} from '../store/preferences';
 import {useOfferDesk} from '../store/pro';
 import {useAction} from './useAction';
 import {mapLoading, useLive} from './useLive';
@@ -38,14 +36,4 @@ export function useAccept(onWon: () => void) {
       useOfferDesk.setState({lostBecause: explain(error)});
     }),
   );
-}
-
-/** Sounds and vibrates when something new joins the list, unless the pro has muted it. */
-export function useChime(items: {id: string}[]): void {
-  const heard = useRef(new Set<string>());
-  useEffect(() => {
-    const fresh = items.filter(({id}) => !heard.current.has(id));
-    fresh.forEach(({id}) => heard.current.add(id));
-    if (fresh.length > 0 && !usePreferences.getState().muted) platform().chime();
-  }, [items]);
 }

@@ -12,10 +12,13 @@ import {
   Text,
   type IconName,
 } from '../../components';
+import {useArrivals} from '../../hooks/useArrivals';
 import {useOpenBookings} from '../../hooks/useBookings';
-import {useChime, useOffers} from '../../hooks/useOffers';
+import {useOffers} from '../../hooks/useOffers';
 import {useJobNews} from '../../hooks/usePro';
 import {useWords} from '../../hooks/useWords';
+import {platform} from '../../platform/current';
+import {usePreferences} from '../../store/preferences';
 import {useOfferDesk} from '../../store/pro';
 import type {Tone} from '../../theme';
 import {OfferAnswer} from './jobs/OfferAnswer';
@@ -63,6 +66,10 @@ function Acknowledge({onPress}: {onPress: () => void}) {
   );
 }
 
+function chime() {
+  if (!usePreferences.getState().muted) platform().chime();
+}
+
 const forgetLoss = () => useOfferDesk.setState({lostBecause: null});
 
 /** What rises over any screen, one at a time: an Accept that lost, a changed job, a new offer. */
@@ -70,11 +77,12 @@ export function Interruptions() {
   const {t} = useWords();
   const {listed, lostBecause} = useOfferDesk();
   const {news, acknowledge} = useJobNews();
-  const offers = useOffers().data ?? [];
+  const offers = useOffers().data;
   const [seen, setSeen] = useState<string[]>([]);
-  const offer = offers.find(({id}) => !seen.includes(id));
-  if (offer && listed) setSeen(offers.map(({id}) => id));
-  useChime([...offers, ...news]);
+  const offer = offers?.find(({id}) => !seen.includes(id));
+  if (offer && listed) setSeen([...seen, offer.id]);
+  useArrivals(offers, chime);
+  useArrivals(news.slice(-1), chime);
 
   if (lostBecause) {
     return (

@@ -6,6 +6,7 @@ import {payoutRange} from '../../../domain/pricing';
 import {isUnderWay, type Stop} from '../../../domain/pro/agenda';
 import {ArtTile, Caption, Card, Column, PhaseBadge, Row, Text} from '../../components';
 import {useWords} from '../../hooks/useWords';
+import {UnreadBadge} from '../common/chat/ContactButtons';
 import {JobBadges} from './JobBadges';
 
 interface Props {
@@ -42,6 +43,7 @@ export function StopCard({stop, heading, more}: Props) {
       </Row>
       <Row wrap gap={6}>
         {phaseOf(job) === 'assigned' ? <JobBadges job={job} /> : <PhaseBadge booking={job} />}
+        <UnreadBadge booking={job} />
         <Text kind="strong" align="right" style={styles.payout}>
           {priceRange(payoutMin, payoutMax)}
         </Text>

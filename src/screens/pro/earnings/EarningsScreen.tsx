@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useRef, useState} from 'react';
-import type {ScrollView} from 'react-native';
+import {useState} from 'react';
 import type {Earning} from '../../../../domain/model/earnings';
 import {formatPesos} from '../../../../domain/money';
 import {jobCount, weeksOf, type Week} from '../../../../domain/pro/weeks';
@@ -22,6 +21,7 @@ import {mapLoading} from '../../../hooks/useLive';
 import {useNow} from '../../../hooks/useNow';
 import {useOwnPayouts, useOwnProvider} from '../../../hooks/usePro';
 import {useWords} from '../../../hooks/useWords';
+import {useTopOnChange} from '../useTopOnChange';
 import {PayBadge, WeekCard, weekName} from './WeekCard';
 
 /** A job's sum worked out, or staff's reason for setting it. */
@@ -53,11 +53,10 @@ export function EarningsScreen() {
   const payouts = useOwnPayouts();
   const noAccount = useOwnProvider().data?.payoutAccount === null;
   const [chosen, setChosen] = useState<Day>();
-  const scroll = useRef<ScrollView>(null);
+  const scroll = useTopOnChange(chosen);
 
   function show({week}: Week) {
     setChosen(week);
-    scroll.current?.scrollTo({y: 0, animated: false});
     if (week === payouts.data?.at(-1)?.week) payouts.loadMore?.();
   }
 

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {phaseOf} from '../../../../domain/lifecycle/phase';
 import type {Booking} from '../../../../domain/model/booking';
 import {
   Button,
@@ -15,6 +16,7 @@ import {useNow} from '../../../hooks/useNow';
 import {useWords} from '../../../hooks/useWords';
 import type {RouteProps} from '../../../navigation/routes';
 import {TapGuard} from '../TapGuard';
+import {useTopOnChange} from '../useTopOnChange';
 import {Checklist} from './Checklist';
 import {JobFacts, Warnings} from './JobFacts';
 import {JobProgress} from './JobProgress';
@@ -27,11 +29,13 @@ function Job({job, toJobs}: {job: Booking; toJobs: ButtonProps}) {
   const {t, say, when} = useWords();
   const now = useNow();
   const [helping, setHelping] = useState(false);
+  const scroll = useTopOnChange(phaseOf(job));
   return (
     <Screen
       title={say(job.service.name)}
       subtitle={`${job.code} · ${when.dayAndTime(job.scheduledAt, now)}`}
       offlineText={t('pro.offline.job')}
+      scrollRef={scroll}
       footer={
         job.open ? (
           <NextStep job={job} />

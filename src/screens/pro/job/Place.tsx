@@ -16,7 +16,7 @@ import {useWords} from '../../../hooks/useWords';
 import {platform} from '../../../platform/current';
 import {ContactButtons} from '../../common/chat/ContactButtons';
 
-function Directions({address, customer}: {address: Address; customer: string}) {
+function Directions({job, address}: {job: Booking; address: Address}) {
   const {t} = useWords();
   const {lat, lng, approximate, notes} = address;
   const navigate = () =>
@@ -27,25 +27,29 @@ function Directions({address, customer}: {address: Address; customer: string}) {
       );
   return (
     <>
-      <PlaceMap pin={address} height={120} />
+      {job.open && <PlaceMap pin={address} height={120} />}
       <Column>
         <Text kind="strong" selectable>
           {addressText(address)}
         </Text>
-        <Caption>{[customer, notes].filter(Boolean).join(' · ')}</Caption>
+        <Caption>{[job.customerName, notes].filter(Boolean).join(' · ')}</Caption>
       </Column>
-      <Notice
-        tone="warning"
-        icon="map-marker-question-outline"
-        text={approximate && t('pro.place.approximate')}
-      />
-      <Button
-        small
-        look="tonal"
-        icon="navigation-variant-outline"
-        label={t('pro.place.navigate')}
-        onPress={navigate}
-      />
+      {job.open && (
+        <>
+          <Notice
+            tone="warning"
+            icon="map-marker-question-outline"
+            text={approximate && t('pro.place.approximate')}
+          />
+          <Button
+            small
+            look="tonal"
+            icon="navigation-variant-outline"
+            label={t('pro.place.navigate')}
+            onPress={navigate}
+          />
+        </>
+      )}
     </>
   );
 }
@@ -58,7 +62,7 @@ export function Place({job}: {job: Booking}) {
       {visit => (
         <Card gap={10}>
           {visit ? (
-            <Directions address={visit.address} customer={job.customerName} />
+            <Directions job={job} address={visit.address} />
           ) : (
             <Column>
               <Text kind="strong">{localityText(job.locality)}</Text>

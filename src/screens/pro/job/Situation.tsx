@@ -53,7 +53,7 @@ export function Situation({job}: {job: Booking}) {
   };
   const cause = cancellation && t(`pro.cancelledBy.${cancellation.cause}`);
   return (
-    <Card tone={tone} gap={8} aria-live="polite">
+    <Card outlined tone={tone} gap={8} aria-live="polite">
       <Row>
         <Icon name={ICONS[phase]} size={28} colour={tone} />
         <Column grow>

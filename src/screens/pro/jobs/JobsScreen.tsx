@@ -1,6 +1,4 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useEffect, useRef} from 'react';
-import type {ScrollView} from 'react-native';
 import {isUnderWay, nextStop, type Stop} from '../../../../domain/pro/agenda';
 import {isNewPro, offerState} from '../../../../domain/pro/readiness';
 import {Card, EmptyState, Link, Loaded, Problem, Screen, Section} from '../../../components';
@@ -13,6 +11,7 @@ import {useOfferDesk} from '../../../store/pro';
 import {Bell} from '../../common/alerts/Bell';
 import {HealthWarning} from '../HealthWarning';
 import {StopCard} from '../StopCard';
+import {useTopOnChange} from '../useTopOnChange';
 import {Availability} from './Availability';
 import {Glance} from './Glance';
 import {OfferAnswer} from './OfferAnswer';
@@ -46,11 +45,8 @@ export function JobsScreen() {
   const day = together(useOwnProvider(), useStops());
   useFocusEffect(listOffersHere);
 
-  const scroll = useRef<ScrollView>(null);
   const firstOfferId = offers.data?.[0]?.id;
-  useEffect(() => {
-    if (firstOfferId) scroll.current?.scrollTo({y: 0, animated: false});
-  }, [firstOfferId]);
+  const scroll = useTopOnChange(firstOfferId);
 
   return (
     <Screen
