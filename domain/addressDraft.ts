@@ -5,7 +5,7 @@ import type {PinDescription, PlaceMatch, PlaceSearch} from './api/places';
 import {CITY_CENTRES} from './geo/districts';
 import {addressSchema, pointSchema, type Address, type Locality, type Point} from './model/address';
 import {idSchema} from './model/basics';
-import {MAX_LABEL_LENGTH} from './policy';
+import {MAX_ADDRESS_LENGTH, MAX_LABEL_LENGTH} from './policy';
 import {citiesNear, locatePin} from './serviceArea';
 
 /** The answer at the edge that names none of our cities. */
@@ -145,6 +145,16 @@ export function judgePin(
   return {...verdict, fault: null, locality: {city, area}};
 }
 
+/** An address may be typed or pasted over several lines. */
+export function oneLine(text: string): string {
+  const lines = text
+    .split('\n')
+    .map(line => line.trim().replace(/,$/, ''))
+    .filter(Boolean);
+  // The commas must not push a text that fitted its field over the limit.
+  return lines.join(lines.join(', ').length > MAX_ADDRESS_LENGTH ? ' ' : ', ');
+}
+
 /** The address to save, or null while anything is wrong. With no label, it is named for its place. */
 export function addressFrom(
   unread: AddressDraft,
@@ -155,5 +165,8 @@ export function addressFrom(
   const {locality} = judgePin(draft, search, description);
   if (!locality || search.verdict === 'outside') return null;
   const label = draft.label.trim() || (locality.area ?? locality.city).slice(0, MAX_LABEL_LENGTH);
-  return addressSchema.safeParse({...draft, ...draft.pin, ...locality, label}).data ?? null;
+  return (
+    addressSchema.safeParse({...draft, ...draft.pin, ...locality, label, text: oneLine(draft.text)})
+      .data ?? null
+  );
 }

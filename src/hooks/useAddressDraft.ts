@@ -7,6 +7,7 @@ import {
   draftOf,
   followText,
   judgePin,
+  oneLine,
   type AddressDraft,
 } from '../../domain/addressDraft';
 import type {PlaceSearch} from '../../domain/api/places';
@@ -58,7 +59,7 @@ export function useAddressDraft({address, firstLabel, onSaved, onIncomplete}: Op
   );
   const kept = drafts.useStore(({value}) => value[key]);
 
-  const text = (kept ?? untouched).text.trim();
+  const text = oneLine((kept ?? untouched).text);
   const search = usePlaceSearch(text);
   const draft = followText(kept ?? untouched, search.data);
   const ownPin = draft.pinnedBy === 'customer' && !draft.area ? draft.pin : null;

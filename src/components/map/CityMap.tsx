@@ -2,7 +2,6 @@
 import {memo, useEffect, useRef, useState} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
 import type {Point} from '../../../domain/model/address';
-import {locatePin} from '../../../domain/serviceArea';
 import {useWords} from '../../hooks/useWords';
 import type {MapProps} from '../../platform/types';
 import {TARGET} from '../../theme';
@@ -14,7 +13,6 @@ import {
   groundOf,
   METRES,
   moved,
-  OVERVIEW,
   pointOf,
   toGround,
   toScreen,
@@ -60,7 +58,7 @@ const StillMap = memo(function StillMap({
 
 function MovableMap({pin, onMove, label, size}: Omit<Required<MapProps>, 'dark'> & {size: Size}) {
   const {t} = useWords();
-  const [aim, setAim] = useState(aimAt(pin));
+  const [aim, setAim] = useState(() => aimAt(pin));
   const dropped = useRef<Point>(null);
   const camera = cameraOf(aim, size);
   const pinSpot = pin && toScreen(camera, groundOf(pin));
@@ -78,9 +76,7 @@ function MovableMap({pin, onMove, label, size}: Omit<Required<MapProps>, 'dark'>
   const {lat, lng} = pin ?? {};
   useEffect(() => {
     const ours = dropped.current?.lat === lat && dropped.current?.lng === lng;
-    if (ours || lat === undefined || lng === undefined) return;
-    // Close up, the land beyond the area is blank.
-    setAim(locatePin({lat, lng}).zone === 'outside' ? OVERVIEW : aimAt({lat, lng}));
+    if (!ours && lat !== undefined && lng !== undefined) setAim(aimAt({lat, lng}));
   }, [lat, lng]);
 
   function zoom(times: number) {

@@ -1,6 +1,7 @@
 import {METRES_EAST_PER_DEGREE, METRES_NORTH_PER_DEGREE} from '../../../domain/geo/border';
 import water from '../../../domain/geo/water.geo.json';
 import type {Point} from '../../../domain/model/address';
+import {locatePin} from '../../../domain/serviceArea';
 
 /** On the ground, metres east and south of the middle of Metro Manila. On the screen, points. */
 export interface Spot {
@@ -27,7 +28,7 @@ const MIDDLE: Point = {lat: 14.57, lng: 121.02};
 export const METRES = {closest: 4, district: 24, farthest: 180};
 
 /** A little south of the middle, so that the credit doesn't cover Muntinlupa. */
-export const OVERVIEW: Aim = {centre: {x: 0, y: 2400}, metres: METRES.farthest};
+const OVERVIEW: Aim = {centre: {x: 0, y: 2400}, metres: METRES.farthest};
 
 export const groundOf = ({lat, lng}: Point): Spot => ({
   x: (lng - MIDDLE.lng) * METRES_EAST_PER_DEGREE,
@@ -57,8 +58,11 @@ export const carried = (spot: Spot, from: Spot, to: Spot): Spot => ({
   y: spot.y + to.y - from.y,
 });
 
+/** Close on a pin, unless it is beyond the area, where there would be nothing to see. */
 export const aimAt = (pin: Point | null): Aim =>
-  pin ? {centre: groundOf(pin), metres: METRES.district} : OVERVIEW;
+  pin && locatePin(pin).zone !== 'outside'
+    ? {centre: groundOf(pin), metres: METRES.district}
+    : OVERVIEW;
 
 const clamp = (value: number, min: number, max: number) => Math.min(max, Math.max(min, value));
 

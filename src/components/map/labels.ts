@@ -1,6 +1,6 @@
 import type {MultiPolygon} from 'geojson';
 import {holds} from '../../../domain/geo/border';
-import {CITY_CENTRES, DISTRICTS} from '../../../domain/geo/districts';
+import {DISTRICTS} from '../../../domain/geo/districts';
 import {CITY_SHAPES} from '../../../domain/geo/outline';
 import {apart, groundOf, pointOf, toScreen, type Camera, type Size, type Spot} from './camera';
 
@@ -28,18 +28,27 @@ const GRID_METRES = 500;
 const DISTRICTS_FROM_METRES = 50;
 const SMALL_FROM_METRES = 100;
 
-/** The centre, then a grid over the city, so that it is named even when only its corner shows. */
-function spotsOver(shape: MultiPolygon, centre: Spot): Spot[] {
-  const corners = shape.coordinates.flat(2).map(([lng = 0, lat = 0]) => groundOf({lat, lng}));
+function extentOf(rings: number[][][], axis: keyof Spot) {
+  const values = rings.flat().map(([lng = 0, lat = 0]) => groundOf({lat, lng})[axis]);
+  const [first, last] = [Math.min(...values), Math.max(...values)];
+  return {first, length: last - first, middle: (first + last) / 2};
+}
+
+/** A grid over a city, from its middle outward, so that it is named even when only a corner shows. */
+function spotsOver({coordinates}: MultiPolygon): Spot[] {
+  const [mainPart = []] = coordinates;
+  const middle = {x: extentOf(mainPart, 'x').middle, y: extentOf(mainPart, 'y').middle};
   function steps(axis: keyof Spot) {
-    const values = corners.map(corner => corner[axis]);
-    const first = Math.min(...values);
-    const length = (Math.max(...values) - first) / GRID_METRES;
-    return Array.from({length}, (_, step) => first + (step + 1) * GRID_METRES);
+    const {first, length} = extentOf(coordinates.flat(), axis);
+    return Array.from(
+      {length: length / GRID_METRES},
+      (_, step) => first + (step + 1) * GRID_METRES,
+    );
   }
   const rows = steps('y');
-  const grid = steps('x').flatMap(x => rows.map(y => ({x, y, away: apart({x, y}, centre)})));
-  return [centre, ...grid.sort((a, b) => a.away - b.away)];
+  return steps('x')
+    .flatMap(x => rows.map(y => ({x, y, away: apart({x, y}, middle)})))
+    .sort((a, b) => a.away - b.away);
 }
 
 const named = (kind: LabelKind, text: string, ...at: [lat: number, lng: number][]): Name => ({
@@ -49,18 +58,23 @@ const named = (kind: LabelKind, text: string, ...at: [lat: number, lng: number][
 });
 
 /** Largest first, for when there isn't room for all. */
-const CITIES: Name[] = CITY_SHAPES.flatMap(({name, shape}) =>
-  CITY_CENTRES.filter(centre => centre.name === name).map(centre => ({
-    kind: 'city' as const,
-    text: name,
-    shape,
-    spots: spotsOver(shape, groundOf(centre)),
-  })),
-).sort((a, b) => b.spots.length - a.spots.length);
+const CITIES = CITY_SHAPES.map(({name, shape}): Name => ({
+  kind: 'city',
+  text: name,
+  shape,
+  spots: spotsOver(shape),
+})).sort((a, b) => b.spots.length - a.spots.length);
 
 const AROUND = [
   named('water', 'Manila Bay', [14.57, 120.84], [14.55, 120.94], [14.64, 120.91]),
-  named('water', 'Laguna de Bay', [14.41, 121.14], [14.46, 121.09], [14.41, 121.08]),
+  named(
+    'water',
+    'Laguna de Bay',
+    [14.43, 121.135],
+    [14.35, 121.15],
+    [14.46, 121.09],
+    [14.41, 121.08],
+  ),
   named('province', 'BULACAN', [14.78, 120.91], [14.745, 120.965]),
   named('province', 'RIZAL', [14.61, 121.19], [14.59, 121.125]),
   named('province', 'CAVITE', [14.39, 120.91], [14.43, 120.96]),
@@ -84,7 +98,7 @@ function place({kind, text, spots, shape}: Name, camera: Camera, taken: Box[]): 
   const width = widthOf(text, fontSize);
   const height = fontSize + 3;
   // From afar a name is wider than its city, and then only its middle has to be inside.
-  const reach = Math.min((width / 2) * camera.metres, 700);
+  const reach = Math.min((width / 2) * camera.metres, 500);
   const inShape = ({x, y}: Spot) =>
     !shape || [0, -reach, reach].every(dx => holds(shape, pointOf({x: x + dx, y})));
   // A pin from a typed address stands exactly where its district's name would be.
@@ -106,12 +120,11 @@ function place({kind, text, spots, shape}: Name, camera: Camera, taken: Box[]): 
 /** The names that fit wholly on the screen, clear of each other and of what is `covered`. */
 export function labelsFor(camera: Camera, covered: Box[]): Label[] {
   const labels: Label[] = [];
+  const away = ({spots}: Name) => Math.min(...spots.map(spot => apart(spot, camera.centre)));
+  const districts =
+    camera.metres < DISTRICTS_FROM_METRES ? [...CLOSE_UP].sort((a, b) => away(a) - away(b)) : [];
   // Districts go first because they can't move aside, as a city's name can.
-  for (const name of [
-    ...(camera.metres < DISTRICTS_FROM_METRES ? CLOSE_UP : []),
-    ...CITIES,
-    ...AROUND,
-  ]) {
+  for (const name of [...districts, ...CITIES, ...AROUND]) {
     const label = place(name, camera, [...covered, ...labels]);
     if (label) labels.push(label);
   }

@@ -1,7 +1,7 @@
 import {isAt, pickPlace} from '../../../../domain/addressDraft';
 import type {PlaceMatch} from '../../../../domain/api/places';
 import {MAX_ADDRESS_LENGTH} from '../../../../domain/policy';
-import {Card, Column, Field, fits, Icon, Link, Notice, RadioRow} from '../../../components';
+import {Card, Column, Field, fits, Link, Notice, RadioRow} from '../../../components';
 import type {AddressEditor} from '../../../hooks/useAddressDraft';
 import {useWords} from '../../../hooks/useWords';
 import {useOnline} from '../../../store/connection';
@@ -104,11 +104,12 @@ export function AddressText({editor, tried}: Props) {
       <Field
         label={t('address.text.label')}
         placeholder={t('address.text.example')}
-        before={<Icon name="magnify" />}
+        multiline
         autoComplete="street-address"
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="done"
+        submitBehavior="blurAndSubmit"
         limit={MAX_ADDRESS_LENGTH}
         value={draft.text}
         onChangeText={text => edit({text})}
