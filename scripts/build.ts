@@ -8,11 +8,12 @@ function run(command: string): void {
   if (status !== 0) process.exit(status ?? 1);
 }
 
+/** Unminified, as Gradle and Xcode make it, since a phone gets only its Hermes bytecode. */
 function bundlePhone(platform: 'android' | 'ios', name: string): void {
   const folder = `dist/${platform}`;
   mkdirSync(folder);
   run(
-    `react-native bundle --platform ${platform} --dev false --entry-file index.js ` +
+    `react-native bundle --platform ${platform} --dev false --minify false --entry-file index.js ` +
       `--bundle-output ${folder}/${name} --sourcemap-output ${folder}/${name}.map --assets-dest ${folder}`,
   );
 }

@@ -49,7 +49,8 @@ body {
   flex-direction: column;
 }
 
-body :focus-visible {
+/* A text field draws its own ring, around its whole box. */
+body :focus-visible:not(input, textarea) {
   outline: 2px solid var(--focus);
   outline-offset: 2px;
 }

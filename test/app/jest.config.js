@@ -16,7 +16,10 @@ module.exports = {
   rootDir: path.join(__dirname, '../..'),
   roots: ['<rootDir>/test/app'],
   testMatch: ['**/*.test.{ts,tsx}'],
-  transform: {'\\.mjs$': 'babel-jest'},
+  // Metro resolves import() itself, so the app's Babel preset leaves it alone.
+  transform: {
+    '\\.(m?js|tsx?)$': ['babel-jest', {plugins: ['@babel/plugin-transform-dynamic-import']}],
+  },
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/app/nativeModules.js'],
   moduleNameMapper: {'\\.svg$': '<rootDir>/test/app/Drawing.js'},
