@@ -6,6 +6,8 @@ import type {ProCard} from '../model/provider';
 import {action} from './action';
 import {reasonSchema} from './bookings';
 
+export const MAX_CANDIDATES = 1000;
+
 export interface Candidate extends Omit<ProCard, 'photo'> {
   distanceKm: number | null;
   /** Other jobs and offers that they hold on the booking's day. */
@@ -21,9 +23,10 @@ const settlement = booking.extend({reason: reasonSchema, payout: centavosSchema}
 
 export const dispatchActions = {
   /** The `limit` best-rated verified pros of the category, those who can take the job first. */
-  candidates: action(['staff'], booking.extend({limit: z.int().min(1).max(1000)})).returns<
-    Candidate[]
-  >(),
+  candidates: action(
+    ['staff'],
+    booking.extend({limit: z.int().min(1).max(MAX_CANDIDATES)}),
+  ).returns<Candidate[]>(),
   assign: action(['staff'], booking.extend({providerId: idSchema})),
   cancelBooking: action(['staff'], settlement),
   completeBooking: action(['staff'], settlement),

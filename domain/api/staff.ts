@@ -45,8 +45,8 @@ export const STAFF_REFUSALS = [
 
 export const MAX_REFERENCE_LENGTH = 80;
 export const MAX_CATEGORIES = 60;
-/** Firestore's `in` takes no more. */
-export const MAX_FOUND_PROS = 30;
+/** The most records that one Firestore query can name. */
+export const MAX_IDS = 30;
 
 /** Questions are not part of an edit. `revision` is the one that was edited, or 0 for a new one. */
 export const editedCategorySchema = categorySchema

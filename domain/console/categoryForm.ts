@@ -6,7 +6,7 @@ import type * as z from 'zod';
 import {editedCategorySchema, type EditedCategory} from '../api/staff';
 import type {Wording} from '../language';
 import type {AddOn, Variant} from '../model/catalogue';
-import {formatPesos, parsePesos} from '../money';
+import {parsePesos} from '../money';
 import {
   CATEGORY_LISTS,
   CATEGORY_PARTS,
@@ -15,13 +15,13 @@ import {
   type Fault,
   type PartKind,
 } from './categoryChecks';
+import {pesosText} from './figures';
 
 export type Form = Record<string, string>;
 
 /** In place of an add-on's list of variants. */
 export const EVERY_VARIANT = '*';
 
-const pesosText = (centavos: number) => formatPesos(centavos).replace(/^₱|\.00$/g, '');
 const each = <K extends string, V>(keys: readonly K[], valueOf: (key: K) => V) =>
   Object.fromEntries(keys.map(key => [key, valueOf(key)])) as Record<K, V>;
 
@@ -64,12 +64,20 @@ const NEW_PARTS = {
 export const newPart = (kind: PartKind, id: string, more: Form = {}): Form =>
   Object.fromEntries(flatten({id, ...NEW_PARTS[kind], ...more}, [kind, id]));
 
-export const blankForm = (id: string, sortOrder: number): Form => ({
-  ...Object.fromEntries(
-    flatten({id, sortOrder, art: 'cleaning', active: true, firstStart: 8 * 60, latestEnd: 20 * 60}),
-  ),
+const NEW_CATEGORY = {
+  art: 'cleaning',
+  active: true,
+  firstStart: 8 * 60,
+  latestEnd: 20 * 60,
+  workLabel: {en: 'In progress', fil: 'Ginagawa na'},
+  groupLabel: {en: 'Service', fil: 'Serbisyo'},
+  optionLabel: {en: 'Option', fil: 'Pagpipilian'},
   defaultVariantId: 'standard',
-  ...newPart('groups', 'main'),
+  groups: {main: {id: 'main', name: {en: 'Standard', fil: 'Karaniwan'}}},
+};
+
+export const blankForm = (id: string, sortOrder: number): Form => ({
+  ...Object.fromEntries(flatten({id, sortOrder, ...NEW_CATEGORY})),
   ...newPart('variants', 'standard', {groupId: 'main'}),
 });
 

@@ -1,5 +1,5 @@
 import type {Query} from 'firebase-admin/firestore';
-import {MAX_FOUND_PROS, type BookingMatch} from '../../../domain/api/staff';
+import {MAX_IDS, type BookingMatch} from '../../../domain/api/staff';
 import {plainCode} from '../../../domain/codes';
 import {parseContact} from '../../../domain/contact';
 import type {Contact} from '../../../domain/model/contact';
@@ -57,16 +57,16 @@ export async function findPros(context: Context, {text}: {text: string}): Promis
         .where('role', '==', 'pro')
         .where('name', '>=', from)
         .where('name', '<', to)
-        .limit(MAX_FOUND_PROS),
-      db.collection('providers').where('name', '==', from).limit(MAX_FOUND_PROS),
+        .limit(MAX_IDS),
+      db.collection('providers').where('name', '==', from).limit(MAX_IDS),
       db
         .collection('providers')
         .where('businessName', '>=', from)
         .where('businessName', '<', to)
-        .limit(MAX_FOUND_PROS),
+        .limit(MAX_IDS),
     ];
   });
   const pages = await Promise.all(queries.map(query => query.select().get()));
   const ids = pages.flatMap(({docs}) => docs.map(({id}) => id));
-  return [...new Set(ids)].slice(0, MAX_FOUND_PROS);
+  return [...new Set(ids)].slice(0, MAX_IDS);
 }

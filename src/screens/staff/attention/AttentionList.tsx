@@ -1,0 +1,83 @@
+import {useState} from 'react';
+import type {CaseGroup} from '../../../../domain/console/cases';
+import type {Case} from '../../../../domain/model/operations';
+import {formatPesos} from '../../../../domain/money';
+import {HOUR, MINUTE} from '../../../../domain/time';
+import {ArtTile, Badge, EmptyState, List} from '../../../components';
+import {useCaseCount, useOpenCases} from '../../../hooks/useConsole';
+import {useNow} from '../../../hooks/useNow';
+import {useWords, type Words} from '../../../hooks/useWords';
+import {Choice} from '../shell/controls';
+import {Item, joined} from '../shell/Item';
+import {Pane} from '../shell/Pane';
+import {caseTone} from './CaseCard';
+
+const GROUPS: CaseGroup[] = ['all', 'unmatched', 'money', 'other'];
+
+/** A start nearer than this is told as a countdown. */
+const NEAR = 6 * HOUR;
+
+function startText({t, when}: Words, at: number, now: number): string {
+  if (Math.abs(at - now) > NEAR) return when.dayAndTime(at, now);
+  const span = when.length(Math.round(Math.abs(at - now) / MINUTE));
+  return t(at > now ? 'staff.attention.startsIn' : 'staff.attention.dueAgo', {span});
+}
+
+function CaseItem({matter, now}: {matter: Case; now: number}) {
+  const words = useWords();
+  const {t, say} = words;
+  const {kind, bookingId, code, service, locality, scheduledAt, amount, message} = matter;
+  return (
+    <Item
+      to={['Case', {bookingId}]}
+      picture={<ArtTile art={service.art} />}
+      title={
+        amount
+          ? joined(formatPesos(amount), say(service.name))
+          : joined(say(service.name), locality.city)
+      }
+      detail={joined(code, message || startText(words, scheduledAt, now))}
+      badge={<Badge label={t(`staff.cases.${kind}.name`)} tone={caseTone(kind)} />}
+    />
+  );
+}
+
+export function AttentionList() {
+  const {t} = useWords();
+  const now = useNow();
+  const [group, setGroup] = useState<CaseGroup>('all');
+  const counts = {
+    all: useCaseCount('all'),
+    unmatched: useCaseCount('unmatched'),
+    money: useCaseCount('money'),
+    other: useCaseCount('other'),
+  };
+  const nameOf = (each: CaseGroup) =>
+    `${t(`staff.attention.groups.${each}`)} ${counts[each]}`.trim();
+
+  return (
+    <Pane section="tab" fixed title={t('staff.sections.Attention')}>
+      <List
+        from={useOpenCases(group)}
+        header={
+          <Choice
+            label={t('staff.show')}
+            options={GROUPS}
+            chosen={group}
+            nameOf={nameOf}
+            onChoose={setGroup}
+          />
+        }
+        empty={
+          <EmptyState
+            drawing="cup"
+            title={t('staff.attention.empty')}
+            body={t('staff.attention.emptyBody')}
+          />
+        }
+      >
+        {matter => <CaseItem matter={matter} now={now} />}
+      </List>
+    </Pane>
+  );
+}

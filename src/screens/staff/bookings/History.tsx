@@ -1,0 +1,47 @@
+import {historyOf, type HistoryEntry} from '../../../../domain/console/history';
+import type {Booking} from '../../../../domain/model/booking';
+import type {Offer} from '../../../../domain/model/offer';
+import type {Payment} from '../../../../domain/model/payment';
+import {dayOf} from '../../../../domain/time';
+import {Timeline} from '../../../components';
+import {useNames} from '../../../hooks/useConsole';
+import {useWords} from '../../../hooks/useWords';
+
+interface Props {
+  booking: Booking;
+  offers: Offer[];
+  payments: Payment[];
+  now: number;
+}
+
+export function History({booking, offers, payments, now}: Props) {
+  const {t, when} = useWords();
+  const entries = historyOf(booking, offers);
+  const nameOf = useNames(entries.map(({providerId}) => providerId));
+  const latestFirst = [...payments].sort((a, b) => (b.paidAt ?? 0) - (a.paidAt ?? 0));
+
+  function labelOf({type, at, amount, providerId, declineReason}: HistoryEntry): string {
+    const name = providerId ? nameOf(providerId) : t('staff.history.somePro');
+    if (type === 'cancelled')
+      return t(`staff.history.cancelledBy.${booking.cancellation?.cause ?? 'staff'}`);
+    if (type === 'assigned' && !providerId) return t('staff.history.assignedEarlier');
+    if (declineReason)
+      return t('staff.history.declinedFor', {name, why: t(`staff.history.why.${declineReason}`)});
+    const {method} = latestFirst.find(({paidAt}) => paidAt !== null && paidAt <= at) ?? booking;
+    return t(`staff.history.${type}`, {name, amount, method: t(`common.method.${method}`)});
+  }
+
+  return (
+    <Timeline
+      items={entries.map((entry, index) => ({
+        label: labelOf(entry),
+        detail: entry.reason,
+        time:
+          dayOf(entry.at) === dayOf(now)
+            ? when.time(entry.at)
+            : `${when.date(dayOf(entry.at))}, ${when.time(entry.at)}`,
+        state: booking.open && index === entries.length - 1 ? 'current' : 'done',
+      }))}
+    />
+  );
+}

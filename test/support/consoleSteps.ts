@@ -1,0 +1,18 @@
+import {paths} from '../../domain/paths';
+
+export const DESK = {width: 1280, height: 800};
+
+/** A paid booking that every pro who is offered it declines. */
+export async function unmatched(world, customer, wishes = {}) {
+  const id = await world.book(customer, wishes);
+  while ((await world.booking(id)).round?.offer) await world.decline(id);
+  await world.pass(31);
+  return id;
+}
+
+/** A category as its editor sends it, after `change` has had its way with it. */
+export async function editOf(world, id, change = _category => {}) {
+  const {questions: _questions, ...category} = await world.get(paths.category(id));
+  change(category);
+  return category;
+}
