@@ -21,6 +21,8 @@ export interface Stop {
 const COLLECTED: Phase[] = ['collected', 'delivering'];
 const AT_REST: Phase[] = ['assignedUnpaid', 'assigned', 'collected'];
 
+const isCollected = (job: Booking) => COLLECTED.includes(phaseOf(job));
+
 function stopsOfJob(job: Booking): Stop[] {
   const stop = (kind: Stop['kind'], at: number, done: boolean) => ({
     id: `${job.id} ${kind}`,
@@ -29,7 +31,7 @@ function stopsOfJob(job: Booking): Stop[] {
     at,
     done,
   });
-  const visit = stop('visit', job.scheduledAt, !job.open || COLLECTED.includes(phaseOf(job)));
+  const visit = stop('visit', job.scheduledAt, !job.open || isCollected(job));
   return job.returnBy === null
     ? [visit]
     : [visit, stop('return', job.completedAt ?? job.returnBy, !job.open)];
@@ -65,11 +67,16 @@ export function payoutOfStops(stops: Stop[]): {least: number; exact: boolean} {
   };
 }
 
-export const isUnderWay = ({job, done}: Stop): boolean => !done && !AT_REST.includes(phaseOf(job));
+/** Whether the job's next step belongs to this stop. A return waits for its pick-up. */
+export const isReached = ({kind, job, done}: Stop): boolean =>
+  !done && (kind === 'visit' || isCollected(job));
+
+export const isUnderWay = (stop: Stop): boolean =>
+  isReached(stop) && !AT_REST.includes(phaseOf(stop.job));
 
 /** The first stop that the pro has yet to leave for. */
 export const nextStop = (stops: Stop[]): Stop | undefined =>
-  stops.find(stop => !stop.done && !isUnderWay(stop));
+  stops.find(stop => isReached(stop) && !isUnderWay(stop));
 
 /** Undefined while the job waits for a price or a payment, and once it has ended. */
 export const nextStep = (job: Booking): ProStep | undefined =>

@@ -72,6 +72,15 @@ describe('the agenda', () => {
     expect(ids(stopsOn(stops, '2027-01-10', now))).toEqual(['laundry return']);
   });
 
+  test.each([
+    [{status: 'en_route'}, 'laundry visit'],
+    [{outForDeliveryAt: now}, 'laundry return'],
+  ])('laundry that is %j has one trip under way, and none next', (fields, trip) => {
+    const stops = stopsOf([{...laundry, ...fields}]);
+    expect(ids(stops.filter(isUnderWay))).toEqual([trip]);
+    expect(nextStop(stops)).toBeUndefined();
+  });
+
   test("yesterday's unfinished job is listed today, and its finished and cancelled ones are not", () => {
     const ended = status => job(status, '01-07 09:00', {status, open: false});
     const stops = stopsOf([job('late', '01-07 15:00'), ended('completed'), ended('cancelled')]);

@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {phaseOf} from '../../../domain/lifecycle/phase';
 import {localityText} from '../../../domain/model/address';
 import {payoutRange} from '../../../domain/pricing';
-import {isUnderWay, type Stop} from '../../../domain/pro/agenda';
+import {isReached, isUnderWay, type Stop} from '../../../domain/pro/agenda';
 import {ArtTile, Caption, Card, Column, PhaseBadge, Row, Text} from '../../components';
 import {useWords} from '../../hooks/useWords';
 import {UnreadBadge} from '../common/chat/ContactButtons';
@@ -23,6 +23,7 @@ export function StopCard({stop, heading, more}: Props) {
   const navigation = useNavigation();
   const {job} = stop;
   const {payoutMin, payoutMax} = payoutRange(job);
+  const ahead = phaseOf(job) === 'assigned' || !(stop.done || isReached(stop));
   return (
     <Card
       gap={10}
@@ -42,7 +43,7 @@ export function StopCard({stop, heading, more}: Props) {
         </Column>
       </Row>
       <Row wrap gap={6}>
-        {phaseOf(job) === 'assigned' ? <JobBadges job={job} /> : <PhaseBadge booking={job} />}
+        {ahead ? <JobBadges job={job} /> : <PhaseBadge booking={job} />}
         <UnreadBadge booking={job} />
         <Text kind="strong" align="right" style={styles.payout}>
           {priceRange(payoutMin, payoutMax)}

@@ -7,15 +7,19 @@ import {dayOf, type Day} from '../../../../domain/time';
 import {
   ArtTile,
   Button,
+  Caption,
   Card,
+  Column,
   EmptyState,
   Link,
   ListRow,
   Loaded,
   Notice,
+  Row,
   Screen,
   Section,
   Text,
+  Touchable,
 } from '../../../components';
 import {mapLoading} from '../../../hooks/useLive';
 import {useNow} from '../../../hooks/useNow';
@@ -31,17 +35,20 @@ function EarningRow({earning}: {earning: Earning}) {
   const {bookingId, amount, gross, commissionPercent: percent, reason} = earning;
   const how = reason ? t('pro.earnings.byStaff', {reason}) : t('pro.sum', {gross, percent});
   return (
-    <ListRow
-      leading={<ArtTile art={earning.art} size={44} />}
-      title={say(earning.name)}
-      detail={`${when.weekdayShort(dayOf(earning.at))} · ${how}`}
-      trailing={
-        <Text kind="strong" colour={amount < 0 ? 'danger' : 'text'}>
-          {formatPesos(amount)}
-        </Text>
-      }
-      onPress={() => navigation.navigate('Booking', {bookingId})}
-    />
+    <Touchable onPress={() => navigation.navigate('Booking', {bookingId})}>
+      <Row>
+        <ArtTile art={earning.art} size={44} />
+        <Column grow>
+          <Text kind="strong">{say(earning.name)}</Text>
+          <Row gap={8} align="baseline">
+            <Caption grow>{`${when.weekdayShort(dayOf(earning.at))} · ${how}`}</Caption>
+            <Text kind="strong" colour={amount < 0 ? 'danger' : 'success'}>
+              {formatPesos(amount)}
+            </Text>
+          </Row>
+        </Column>
+      </Row>
+    </Touchable>
   );
 }
 
@@ -98,7 +105,7 @@ export function EarningsScreen() {
               <WeekCard week={shown} earlier={earlier[0]} later={weeks[place - 1]} onTurn={show} />
               {shown.earnings.length > 0 && (
                 <Section large title={t('pro.earnings.jobs')}>
-                  <Card list>
+                  <Card gap={14}>
                     {shown.earnings
                       .map((earning, line) => <EarningRow key={line} earning={earning} />)
                       .reverse()}

@@ -7,8 +7,12 @@ import {BarChart} from '../../../components/BarChart';
 import {useNow} from '../../../hooks/useNow';
 import {useWords, type Words} from '../../../hooks/useWords';
 
-export const weekName = ({t, when}: Words, {week}: Week): string =>
-  t('common.span', {from: when.date(week), to: when.date(addDays(week, 6))});
+/** "4 to 10 Jan", or "28 Dec to 3 Jan". */
+export function weekName({t, when}: Words, {week}: Week): string {
+  const sunday = addDays(week, 6);
+  const from = when.month(week) === when.month(sunday) ? when.dayNumber(week) : when.date(week);
+  return t('common.span', {from, to: when.date(sunday)});
+}
 
 export function PayBadge({week}: {week: Week}) {
   const {t} = useWords();

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import type {ProStep} from '../../../../domain/api/bookings';
-import {can, fitsPhase} from '../../../../domain/lifecycle/transitions';
+import {fitsPhase, whyNot} from '../../../../domain/lifecycle/transitions';
 import type {Booking} from '../../../../domain/model/booking';
 import {nextStep, opensAt} from '../../../../domain/pro/agenda';
 import {Button, Caption, ConfirmSheet, Notice, Problem, type IconName} from '../../../components';
@@ -24,12 +24,14 @@ function StepButton({job, step}: {job: Booking; step: ProStep}) {
   const [confirming, setConfirming] = useState(false);
   const send = useCall('bookings', 'step');
   const take = () => send.run({bookingId: job.id, step});
-  const early = !can(job, step, now);
+  const obstacle = whyNot(job, step, now);
   const last = step === 'complete';
   const kind = job.returnBy ? 'collection' : job.service.pricingType;
-  const caption = early
-    ? t('pro.step.opens', {time: when.dayAndTime(opensAt(job, step), now)})
-    : step === 'start' && t('pro.step.ppe');
+  const whyDisabled =
+    obstacle === 'proIneligible'
+      ? t('pro.step.onHold')
+      : t('pro.step.opens', {time: when.dayAndTime(opensAt(job, step), now)});
+  const caption = obstacle ? whyDisabled : step === 'start' && t('pro.step.ppe');
 
   return (
     <>
@@ -39,7 +41,7 @@ function StepButton({job, step}: {job: Booking; step: ProStep}) {
         look={last ? 'success' : 'primary'}
         icon={ICONS[step]}
         label={t(step === 'start' || last ? `pro.step.${step}.${kind}` : `pro.step.${step}`)}
-        disabled={early}
+        disabled={obstacle !== null}
         busy={send.busy}
         onPress={last ? () => setConfirming(true) : take}
       />

@@ -7,7 +7,6 @@ import {
   Caption,
   Card,
   Column,
-  IconButton,
   ListRow,
   Loaded,
   Row,
@@ -61,17 +60,16 @@ function OwnDetails({pro}: {pro: Provider}) {
             {!!pro.businessName && <Caption>{pro.businessName}</Caption>}
             <StandingBadge pro={pro} />
           </Column>
-          <IconButton
-            bare
-            icon="pencil-outline"
-            colour="primary"
-            label={t('pro.card.title')}
-            onPress={edit.photo}
-          />
         </Row>
       </Card>
       <HealthWarning pro={pro} />
       <Card list>
+        <ListRow
+          icon="account-edit-outline"
+          title={t('pro.card.title')}
+          detail={t('pro.card.seen')}
+          onPress={edit.photo}
+        />
         <ListRow
           icon="star-outline"
           title={t('pro.reviews.title')}

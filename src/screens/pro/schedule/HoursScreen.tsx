@@ -18,6 +18,7 @@ import {
 import {useNow} from '../../../hooks/useNow';
 import {useOwnProvider, useSaveSettings} from '../../../hooks/usePro';
 import {useWords} from '../../../hooks/useWords';
+import {TapGuard} from '../TapGuard';
 import {DaysOffSheet} from './DaysOffSheet';
 import {JobsStay} from './JobsStay';
 import {clockText, kindOfShift, ShiftSheet} from './ShiftSheet';
@@ -97,7 +98,10 @@ function Hours({pro}: {pro: Provider}) {
           onPress={() => setChoosingDays(true)}
         />
       </Card>
-      <TravelDistance pro={pro} />
+      {/* These chips save at once, and lie under each sheet's Save. */}
+      <TapGuard key={`${editing} ${choosingDays}`}>
+        <TravelDistance pro={pro} />
+      </TapGuard>
       {editing !== null && <ShiftSheet pro={pro} day={editing} onClose={() => setEditing(null)} />}
       {choosingDays && (
         <DaysOffSheet
