@@ -183,3 +183,14 @@ test('a blocked pro gets no offer until the block is undone', async () => {
   await world.pass(1);
   expect((await world.openOffer(id)).pro.id).toBe('liza');
 });
+
+test('a pro can be blocked before any visit, and unblocked after they have left', async () => {
+  const block = (providerId, blocked) => bea.call('rewards', 'blockPro', {providerId, blocked});
+  const blockedIds = async () => (await world.get(paths.customer('bea'))).blockedProviderIds;
+  await expect(block('ana', true)).toBeRefused('notFound');
+  await block('liza', true);
+  expect(await blockedIds()).toEqual(['liza']);
+  await world.db.doc(paths.proCard('liza')).delete();
+  await block('liza', false);
+  expect(await blockedIds()).toEqual([]);
+});

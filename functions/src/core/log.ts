@@ -25,7 +25,8 @@ export const noting =
 
 /** Any other message can quote an address or a number, so its kind and its frames must do. */
 function describe(error: unknown): object {
-  const {name, code, message, stack = '', cause}: NodeJS.ErrnoException = Object(error);
+  const thrown: NodeJS.ErrnoException & {errors?: unknown[]} = Object(error);
+  const {name, code, message, stack = '', cause = thrown.errors?.[0]} = thrown;
   const said = IMPERSONAL.map(pattern => pattern.exec(message)?.[0]).find(Boolean);
   return {
     name,

@@ -35,9 +35,8 @@ export const rewardHandlers: Handlers<typeof rewardActions> = {
   blockPro: (context, {providerId, blocked}) =>
     transact(context, async ({records, load}) => {
       const path = paths.customer(context.user.id);
-      await load(path, paths.regular(context.user.id, providerId));
-      // Only a pro who has visited can be blocked.
-      records.get(paths.regular(context.user.id, providerId));
+      await load(path, paths.proCard(providerId));
+      if (blocked && !records.find(paths.proCard(providerId))) refuse('notFound');
       const customer = records.get(path);
       const others = customer.blockedProviderIds.filter(id => id !== providerId);
       if (blocked && others.length >= MAX_BLOCKED_PROS) {

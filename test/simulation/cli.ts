@@ -1,0 +1,60 @@
+/** `npm run simulate -- --seed S --bookings N` */
+import {randomInt} from 'node:crypto';
+import {parseArgs} from 'node:util';
+import {SetupProblem} from '../../dev/stack/prerequisites';
+import {runProgram} from '../../dev/stack/program';
+import {startTestStack} from '../support/stack';
+import {hearLog} from './faults';
+import {simulate} from './simulate';
+
+const USAGE = 'Usage: npm run simulate -- [--seed S] [--bookings N]';
+
+function wholeNumber(name, text, min) {
+  const number = /^\d+([,_]\d{3})*$/.test(text) ? Number(text.replace(/\D/g, '')) : NaN;
+  if (number >= min && number < 2 ** 31) return number;
+  throw new Error(`--${name} takes a whole number from ${min} to ${2 ** 31 - 1}, not "${text}".`);
+}
+
+function readOptions() {
+  try {
+    const {values} = parseArgs({
+      options: {
+        seed: {type: 'string', default: String(randomInt(2 ** 31))},
+        bookings: {type: 'string', default: '200'},
+      },
+    });
+    return {
+      seed: wholeNumber('seed', values.seed, 0),
+      bookings: wholeNumber('bookings', values.bookings, 1),
+    };
+  } catch (error) {
+    throw new SetupProblem(`${error.message}\n${USAGE}`);
+  }
+}
+
+/** The server logs to this process's stderr, a line of JSON for each entry. */
+function listenToLog() {
+  const write = process.stderr.write.bind(process.stderr);
+  process.stderr.write = (text, ...rest) => {
+    if (!String(text).startsWith('{"severity"')) return write(text, ...rest);
+    hearLog(JSON.parse(text));
+    return true;
+  };
+}
+
+runProgram(async onExit => {
+  const {seed, bookings} = readOptions();
+  console.log(`Seed ${seed}, ${bookings} bookings. Starting the emulators…`);
+  await startTestStack(onExit);
+  listenToLog();
+
+  const started = Date.now();
+  const onProgress = made =>
+    console.log(`${made} of ${bookings} clean, ${Math.round((Date.now() - started) / 1000)} s`);
+  const report = await simulate({seed, bookings, onProgress});
+
+  const problems = report.problems();
+  console.log(`${report.figures()}\n`);
+  console.log(problems.join('\n') || `All ${bookings} bookings were clean, with seed ${seed}.`);
+  return problems.length > 0 ? 1 : 0;
+});
