@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {languageSchema} from '../language';
 import {MAX_NAME_LENGTH} from '../policy';
 import {idSchema, instantSchema} from './basics';
-import type {Contact} from './contact';
+import type {Contact, ContactKind} from './contact';
 
 export const roleSchema = z.enum(['customer', 'pro', 'staff']);
 export type Role = z.infer<typeof roleSchema>;
@@ -36,3 +36,10 @@ export const provedContacts = ({phone, email, emailProved}: User): Contact[] => 
   ...(phone ? [{kind: 'phone', value: phone} as const] : []),
   ...(email && emailProved ? [{kind: 'email', value: email} as const] : []),
 ];
+
+/**
+ * An account passes to whoever first proves its e-mail. A phone on it would let the earlier holder
+ * collect a custom token beforehand, and Firebase can't revoke one of those for an hour.
+ */
+export const mustConfirmEmailFirst = ({email, emailProved}: User, adding: ContactKind): boolean =>
+  adding === 'phone' && email !== null && !emailProved;

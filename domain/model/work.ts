@@ -5,7 +5,9 @@ export type Task =
   | {kind: 'gateway'; paymentId: string}
   | {kind: 'alert'; userId: string; notification: Notification}
   | {kind: 'receipt'; bookingId: string}
-  | {kind: 'unmatchedMail'; bookingId: string};
+  | {kind: 'unmatchedMail'; bookingId: string}
+  | {kind: 'invitation'; invitationId: string}
+  | {kind: 'erase'; userId: string};
 
 /** An owed task. It is tried again at `dueAt` until it is done. */
 export type Work<T extends Task = Task> = T & {id: string; dueAt: number; tries: number};

@@ -1,9 +1,13 @@
 /** The production entry. A payment or SMS adapter is handed in here. */
+import {onInit, setGlobalOptions} from 'firebase-functions';
 import {createBackend} from './backend';
+import type {Ports} from './core/ports';
+import {portsFromSettings, SERVER_SECRETS} from './settings';
+
+const ports: Ports = {clock: {now: async () => Date.now()}};
+
+setGlobalOptions({secrets: [SERVER_SECRETS]});
+onInit(() => Object.assign(ports, portsFromSettings()));
 
 export const {accounts, bookings, rewards, places, chat, staff, paymentWebhook, sweep} =
-  createBackend({
-    clock: {now: async () => Date.now()},
-    webUrl: process.env.WEB_URL,
-    nominatimUrl: process.env.NOMINATIM_URL,
-  });
+  createBackend(ports);

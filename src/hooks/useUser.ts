@@ -17,10 +17,10 @@ export function useUser(): User {
 
 /** Who is signed in, if anyone, kept in step with the server. For the app's root alone. */
 export function useAccount(): Loading<User | null> {
-  const {known, uid, role, error} = useSession();
+  const {known, uid, role, error, welcoming} = useSession();
   const language = usePreferences(preferences => preferences.language);
   const account = useLive(uid && role ? userFeed(uid) : null);
-  const user = account.data;
+  const user = account.data?.deletedAt ? null : account.data;
   const roleChanged = !!user && user.role !== role;
 
   useEffect(() => {
@@ -37,5 +37,6 @@ export function useAccount(): Loading<User | null> {
 
   if (known && !uid) return {...account, data: null};
   if (!role || roleChanged) return {data: undefined, error, retry: enterAccount};
+  if (user && welcoming) return {...account, data: {...user, name: ''}};
   return {...account, data: user ?? undefined};
 }

@@ -1,7 +1,9 @@
 import {getStateFromPath, type LinkingOptions} from '@react-navigation/native';
-import {APP_SCHEME} from '../../domain/links';
+import {plainCode} from '../../domain/codes';
+import {APP_SCHEME, referralPath} from '../../domain/links';
 import type {Role} from '../../domain/model/user';
 import {platform} from '../platform/current';
+import {takeReferralCode} from '../store/signInDraft';
 import type {Params} from './routes';
 import {AUTH_LINKS} from './routes/auth';
 import {CUSTOMER_LINKS} from './routes/customer';
@@ -14,6 +16,7 @@ const LINKS = {signedOut: AUTH_LINKS, customer: CUSTOMER_LINKS, pro: PRO_LINKS, 
 
 /** A link that was opened while signed out, and that leads behind the sign-in. */
 let waitingPath: string | null = null;
+let someoneEntered = false;
 
 export const linkingFor = (audience: Audience): LinkingOptions<Params> => ({
   prefixes: [APP_SCHEME, platform().webUrl],
@@ -25,10 +28,20 @@ export const linkingFor = (audience: Audience): LinkingOptions<Params> => ({
   },
 });
 
-/** Where a waiting link leads, now that someone has signed in. It is followed once. */
+/**
+ * Where a waiting link leads, now that someone has signed in. It is followed once. A referral code
+ * that no sign-up used counts as its link, so that an existing customer can still apply it.
+ */
 export function takeWaitingState(audience: Audience) {
-  if (audience === 'signedOut' || !waitingPath) return undefined;
-  const state = getStateFromPath(waitingPath, LINKS[audience]);
+  if (audience === 'signedOut') return undefined;
+  const code = plainCode(takeReferralCode());
+  const path = waitingPath ?? (code && referralPath(code));
   waitingPath = null;
-  return state;
+  someoneEntered = true;
+  return path ? getStateFromPath(path, LINKS[audience]) : undefined;
+}
+
+/** The screen that someone signed out on is not a link for the next person to follow. */
+export function forgetLastScreen(): void {
+  if (someoneEntered) waitingPath = null;
 }

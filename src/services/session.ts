@@ -8,7 +8,7 @@ import {call} from './api';
 import {db, docFeed} from './feed';
 import {readSaved, save} from './storage';
 
-const auth = () => platform().firebase.auth;
+export const auth = () => platform().firebase.auth;
 
 export const watchSignIn = (listener: (uid: string | null) => void): (() => void) =>
   onAuthStateChanged(auth(), user => listener(user?.uid ?? null));
@@ -29,5 +29,7 @@ export const endSignIn = (): Promise<void> => signOut(auth());
 
 export const userFeed = (uid: string) => docFeed(paths.user(uid), userSchema);
 
-export const updateUser = (uid: string, fields: Partial<Pick<User, 'name' | 'photo' | 'language'>>) =>
-  updateDoc(doc(db(), paths.user(uid)), fields);
+export const updateUser = (
+  uid: string,
+  fields: Partial<Pick<User, 'name' | 'photo' | 'language'>>,
+) => updateDoc(doc(db(), paths.user(uid)), fields);

@@ -6,6 +6,7 @@ import {endSignIn, enter, savedRole, watchSignIn} from '../services/session';
 import {dropSaved} from '../services/storage';
 import {useOnline} from './connection';
 import {loadPreferences, usePreferences} from './preferences';
+import {loadSignInDraft, setSignInDraft} from './signInDraft';
 
 interface Session {
   /** False until the device has been asked who is signed in. */
@@ -14,9 +15,17 @@ interface Session {
   /** Null until the server, or the saved copy, has said. */
   role: Role | null;
   error: unknown;
+  /** A new user has given their name, and the welcome isn't over: a referral code is in hand. */
+  welcoming: boolean;
 }
 
-export const useSession = create<Session>(() => ({known: false, uid: null, role: null, error: null}));
+export const useSession = create<Session>(() => ({
+  known: false,
+  uid: null,
+  role: null,
+  error: null,
+  welcoming: false,
+}));
 
 /** Holds the answers of read-only server actions, for one user at a time. */
 export const answers = new QueryClient({defaultOptions: {queries: {retry: false}}});
@@ -38,15 +47,17 @@ export async function enterAccount(): Promise<void> {
 }
 
 export function watchSession(): () => void {
-  const preferencesLoaded = loadPreferences();
+  const deviceLoaded = Promise.all([loadPreferences(), loadSignInDraft()]);
   let latest: string | null = null;
 
   const stopSignIn = watchSignIn(async uid => {
     const previous = latest;
     latest = uid;
     // A returning user goes straight in on the saved role, with or without a connection.
-    const [role] = await Promise.all([uid ? savedRole(uid) : null, preferencesLoaded]);
-    if (latest === uid) useSession.setState({known: true, uid, role, error: null});
+    const [role] = await Promise.all([uid ? savedRole(uid) : null, deviceLoaded]);
+    if (latest === uid)
+      useSession.setState({known: true, uid, role, error: null, welcoming: false});
+    if (uid) setSignInDraft({sent: null});
     if (previous) {
       answers.clear();
       await dropSaved(previous);

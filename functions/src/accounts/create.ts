@@ -1,11 +1,15 @@
 import {newReferralCode} from '../../../domain/codes';
-import type {Language} from '../../../domain/language';
 import {newCustomer} from '../../../domain/model/customer';
-import {cardFieldsOf, newProvider} from '../../../domain/model/provider';
-import type {Role, User} from '../../../domain/model/user';
+import type {Invitation} from '../../../domain/model/invitation';
+import {newProvider, type Provider} from '../../../domain/model/provider';
+import type {User} from '../../../domain/model/user';
 import {paths} from '../../../domain/paths';
+import type {Records} from '../../../domain/records';
+import {refuse} from '../../../domain/refusal';
 import type {Context} from '../core/context';
 import {transact, type Unit} from '../core/store';
+import {takeInvitation} from './invitations';
+import {publishProfile} from './proProfile';
 
 async function addCustomer(unit: Unit, id: string): Promise<void> {
   const {records, load} = unit;
@@ -16,27 +20,36 @@ async function addCustomer(unit: Unit, id: string): Promise<void> {
   records.put(paths.customer(id), newCustomer(id, code));
 }
 
-function addPro({records}: Unit, id: string): void {
-  const pro = records.put(paths.provider(id), newProvider(id));
-  records.put(paths.proCard(id), {...cardFieldsOf(pro), photo: null});
+export function removeCustomer(records: Records, id: string): void {
+  records.remove(paths.referralCode(records.get(paths.customer(id)).referralCode));
+  records.remove(paths.customer(id));
 }
 
-/** Gives a sign-in its account, in `role` if it is new, and keeps the role claim in step. */
+function addPro(records: Records, user: User, details: Partial<Provider> = {}): void {
+  const pro = records.put(paths.provider(user.id), {...newProvider(user.id), ...details});
+  publishProfile(records, user, pro);
+}
+
+function grant(records: Records, user: User, {role, categoryIds, gender}: Invitation): void {
+  removeCustomer(records, user.id);
+  user.role = role;
+  if (role === 'pro') addPro(records, user, {categoryIds, gender});
+}
+
+/**
+ * Gives a sign-in its account, in `role` if it is new, and records what a code has just `proved`.
+ * Then it grants any invitation that waits, and keeps the role claim in step.
+ */
 export async function ensureAccount(
   context: Context,
   id: string,
-  {role, language}: {role: Role; language: Language},
+  {role, language}: Pick<User, 'role' | 'language'>,
+  proved: Partial<User> = {},
 ): Promise<User> {
   const login = await context.auth.getUser(id);
-  const user = await transact(context, async unit => {
-    const {records, load} = unit;
-    await load(paths.user(id));
-    const existing = records.find(paths.user(id));
-    if (existing) return existing;
 
-    if (role === 'customer') await addCustomer(unit, id);
-    if (role === 'pro') addPro(unit, id);
-    return records.put(paths.user(id), {
+  async function addUser(unit: Unit): Promise<User> {
+    const user = unit.records.put(paths.user(id), {
       id,
       role,
       name: '',
@@ -46,12 +59,25 @@ export async function ensureAccount(
       email: login.email ?? null,
       emailProved: false,
       sessionsFrom: 0,
-      createdAt: records.now,
+      createdAt: unit.records.now,
       deletedAt: null,
     });
-  });
-  if (login.customClaims?.role !== user.role) {
-    await context.auth.setCustomUserClaims(id, {role: user.role});
+    if (role === 'customer') await addCustomer(unit, id);
+    if (role === 'pro') addPro(unit.records, user);
+    return user;
   }
-  return user;
+
+  const account = await transact(context, async unit => {
+    await unit.load(paths.user(id));
+    const user = unit.records.find(paths.user(id)) ?? (await addUser(unit));
+    if (user.deletedAt) refuse('signedOut');
+    Object.assign(user, proved);
+    const invitation = await takeInvitation(unit, user);
+    if (invitation) grant(unit.records, user, invitation);
+    return user;
+  });
+  if (login.customClaims?.role !== account.role) {
+    await context.auth.setCustomUserClaims(id, {role: account.role});
+  }
+  return account;
 }

@@ -7,6 +7,7 @@ import type {Context} from '../core/context';
 import {read, type Unit} from '../core/store';
 import {digest} from '../core/throttle';
 import {deliver} from './deliver';
+import {whoProved} from './logins';
 import {invitationMessage} from './messages';
 
 export const invitationPath = top<Invitation>('invitations');
@@ -14,11 +15,15 @@ export const invitationPath = top<Invitation>('invitations');
 /** One id for each phone or e-mail, which can go in a log since it doesn't give either away. */
 export const invitationId = ({value}: Contact): string => digest('invitation', value);
 
+/** Only an address that was proved by code counts: anyone can register an e-mail with a password. */
+export const invitationPathsOf = (user: User) =>
+  provedContacts(user).map(invitationId).map(invitationPath);
+
 type Wish = Pick<Invitation, 'contact' | 'role'> &
   Partial<Pick<Invitation, 'categoryIds' | 'gender'>>;
 
 /** Only a customer who has never booked can take on another role. */
-export async function whyRoleIsFixed({records, load}: Unit, user: User) {
+async function whyRoleIsFixed({records, load}: Unit, user: User) {
   if (user.role !== 'customer') return 'alreadyJoined';
   await load(paths.customer(user.id));
   return records.get(paths.customer(user.id)).hasBooked ? 'inviteeHasBooked' : null;
@@ -32,15 +37,11 @@ export async function invite({db}: Context, unit: Unit, wish: Wish): Promise<Inv
   await load(invitationPath(id));
   if (records.find(invitationPath(id))) refuse('alreadyInvited');
 
-  const [holder] = await loadQuery<User>(
-    contact.kind === 'phone'
-      ? db.collection('users').where('phone', '==', contact.value).limit(1)
-      : db.collection('users').where('email', '==', contact.value).limit(1),
-  );
-  if (holder && provedContacts(holder).some(({kind}) => kind === contact.kind)) {
-    const obstacle = await whyRoleIsFixed(unit, holder);
-    if (obstacle) refuse(obstacle);
-  }
+  const [holder] = await loadQuery<User>(whoProved(db, contact));
+  const obstacle = holder && (await whyRoleIsFixed(unit, holder));
+  if (obstacle) refuse(obstacle);
+
+  records.owe({kind: 'invitation', invitationId: id});
   const invitation = {id, contact, role, categoryIds, gender, createdAt: records.now};
   return records.put(invitationPath(id), invitation);
 }
@@ -49,6 +50,16 @@ export async function withdrawInvitation({records, load}: Unit, id: string): Pro
   await load(invitationPath(id));
   const invitation = records.get(invitationPath(id));
   records.remove(invitationPath(id));
+  return invitation;
+}
+
+/** Uses up the invitation that this user can take, if there is one. */
+export async function takeInvitation(unit: Unit, user: User): Promise<Invitation | null> {
+  const waiting = invitationPathsOf(user);
+  await unit.load(...waiting);
+  const invitation = waiting.map(path => unit.records.find(path)).find(Boolean);
+  if (!invitation || (await whyRoleIsFixed(unit, user))) return null;
+  waiting.forEach(path => unit.records.remove(path));
   return invitation;
 }
 

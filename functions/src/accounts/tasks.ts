@@ -1,8 +1,4 @@
-import type {Context} from '../core/context';
+import {erase} from './erase';
 import {tellInvitee} from './invitations';
 
-export const accountTasks = {
-  invitation: tellInvitee,
-  erase: async ({auth}: Context, {userId}: {userId: string}) =>
-    void (await auth.deleteUsers([userId])),
-};
+export const accountTasks = {invitation: tellInvitee, erase};

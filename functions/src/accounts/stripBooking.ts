@@ -1,0 +1,108 @@
+/** Takes a person out of one booking. Its amounts, times and states stay, for the books. */
+import {nextDeadline} from '../../../domain/lifecycle/deadlines';
+import type {Booking} from '../../../domain/model/booking';
+import type {Payout} from '../../../domain/model/earnings';
+import type {Offer} from '../../../domain/model/offer';
+import type {Case, LogEntry} from '../../../domain/model/operations';
+import {paths} from '../../../domain/paths';
+import {dayOf, weekOf} from '../../../domain/time';
+import type {Context} from '../core/context';
+import {transact, type Unit} from '../core/store';
+
+/** A missing reason means something of its own, such as a refund that nobody had to ask for. */
+function blankReasons(...holders: ({reason?: unknown} | null)[]): void {
+  for (const holder of holders) if (holder?.reason) holder.reason = '';
+}
+
+async function blankRating({records, load}: Unit, bookingId: string): Promise<void> {
+  const rating = records.find(paths.rating(bookingId));
+  if (!rating?.comment) return;
+  const review = paths.review(rating.providerId, rating.reviewId);
+  await load(review);
+  rating.comment = '';
+  if (records.find(review)) records.patch(review, {comment: ''});
+}
+
+/** Whatever anyone wrote about a job can name either of its two sides. */
+async function blankFreeText({db}: Context, unit: Unit, booking: Booking): Promise<void> {
+  const {records, load, loadQuery} = unit;
+  const {id, providerId} = booking;
+  const payments = booking.paymentIds.map(paths.payment);
+  const [log] = await Promise.all([
+    loadQuery<LogEntry>(db.collection('staffLog').where('details.bookingId', '==', id)),
+    load(paths.rating(id), ...payments),
+  ]);
+  blankReasons(booking.quote, booking.cancellation, ...booking.withdrawals);
+  blankReasons(...payments.flatMap(path => records.get(path).refunds));
+  blankReasons(...log.map(({details}) => details));
+  await blankRating(unit, id);
+
+  // Only staff give a reason for an earning.
+  if (log.length === 0) return;
+  const since = weekOf(dayOf(booking.createdAt));
+  const weeks = await loadQuery<Payout>(
+    db
+      .collection('payouts')
+      .where('providerId', '==', providerId)
+      .where('week', '>=', since)
+      .orderBy('week', 'desc'),
+  );
+  blankReasons(...weeks.flatMap(({earnings}) => earnings.filter(line => line.bookingId === id)));
+}
+
+async function stripCustomer({db}: Context, unit: Unit, booking: Booking, cases: Case[]) {
+  const offers = await unit.loadQuery<Offer>(
+    db.collection('offers').where('bookingId', '==', booking.id),
+  );
+  booking.customerName = '';
+  booking.gender = null;
+  for (const {locality} of [booking, ...offers, ...cases]) locality.area = null;
+  for (const offer of offers) offer.notes = [];
+}
+
+function stripPro(booking: Booking, proId: string): void {
+  if (booking.providerId === proId) booking.providerName = '';
+  if (booking.askedFor?.id === proId) booking.askedFor.name = '';
+  blankReasons(...booking.withdrawals.filter(({providerId}) => providerId === proId));
+}
+
+/** A customer takes the visit and every thread with them; a pro takes their own thread. */
+async function removeConversation({db}: Context, booking: Booking, userId: string) {
+  const ref = db.doc(paths.booking(booking.id));
+  const queries =
+    booking.customerId === userId
+      ? await ref.listCollections()
+      : [
+          ref.collection('messages').where('providerId', '==', userId),
+          ref.collection('photos').where('providerId', '==', userId),
+        ];
+  const found = await Promise.all(queries.map(query => query.select().get()));
+  await Promise.all(found.flatMap(({docs}) => docs.map(doc => doc.ref.delete())));
+}
+
+export async function stripBooking(context: Context, id: string, userId: string): Promise<void> {
+  const {db} = context;
+  const stripped = await transact(context, async unit => {
+    const [cases] = await Promise.all([
+      unit.loadQuery<Case>(db.collection('cases').where('bookingId', '==', id)),
+      unit.load(paths.booking(id)),
+    ]);
+    const booking = unit.records.get(paths.booking(id));
+    const isSide = [booking.customerId, booking.providerId].includes(userId);
+
+    if (booking.customerId === userId) await stripCustomer(context, unit, booking, cases);
+    else stripPro(booking, userId);
+    for (const item of cases) {
+      if (isSide || [item.raisedBy, item.reported?.senderId].includes(userId)) {
+        Object.assign(item, {message: null, reported: null, answer: null});
+      }
+    }
+    if (isSide) {
+      booking.chatOpen = false;
+      booking.dueAt = nextDeadline(booking);
+      await blankFreeText(context, unit, booking);
+    }
+    return booking;
+  });
+  await removeConversation(context, stripped, userId);
+}
