@@ -13,13 +13,13 @@ const light = {
 };
 
 const dark: typeof light = {
-  province: '#161C27',
-  water: '#0C2947',
-  cities: ['#34363A', '#213B3D', '#2D3152', '#3A3044'],
-  cityLine: '#121A29',
+  province: '#222A38',
+  water: '#0E3157',
+  cities: ['#35445C', '#2A4C52', '#3B4069', '#4A405C'],
+  cityLine: '#1A2436',
   outline: '#5583B3',
   halo: '#151E2E',
-  names: {city: '#E8EDF5', district: '#B6C2D4', province: '#8E9BB0', water: '#7CB4E3'},
+  names: {city: '#E8EDF5', district: '#C5CFDE', province: '#9AA7BB', water: '#7CB4E3'},
   creditGround: 'rgba(11, 18, 32, 0.85)',
 };
 
