@@ -29,11 +29,14 @@ export function useOffers() {
 
 /** A refusal goes to the offer desk, since the offer's own card may no longer be there to show it. */
 export function useAccept(onWon: () => void) {
-  const {explain} = useWords();
+  const {t, explain} = useWords();
   return useAction((offer: Input<'bookings', 'accept'>) =>
     call('bookings', 'accept', offer).then(onWon, (error: unknown) => {
       if (!(error instanceof Refusal)) throw error;
-      useOfferDesk.setState({lostBecause: explain(error)});
+      // The usual words for this one are addressed to staff.
+      const lostBecause =
+        error.code === 'proIneligible' ? t('pro.offer.ineligible') : explain(error);
+      useOfferDesk.setState({lostBecause});
     }),
   );
 }

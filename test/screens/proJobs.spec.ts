@@ -101,3 +101,23 @@ scene('health warnings, and changes that a pro must not miss', async ({world, op
   await acknowledgeNews(page, 'cancelled');
   await shoot(page, 'pro-job-cancelled');
 });
+
+scene('a pro who is suspended with an offer open', async ({world, open, shoot}) => {
+  const [bea, tess] = await Promise.all([world.customer(), world.staff(), world.pro()]);
+  const bookingId = await world.assigned(bea);
+  await world.goTo('Sat 08:00');
+  await world.book(bea);
+  const page = await open('liza');
+  const {t} = page;
+  const suspend = () =>
+    tess.call('staff', 'suspendPro', {providerId: 'liza', reason: 'A report is being checked'});
+  await page.route(/\/bookings$/, route => suspend().then(() => route.continue()));
+  await page.press(t('pro.offer.accept'));
+  await page.sees(t('pro.offer.ineligible'));
+  await page.sees(t('pro.availability.suspended.why'));
+  await shoot(page, 'pro-offer-lost');
+  await page.goto(`/booking/${bookingId}`);
+  await page.press(t('common.close'));
+  await page.sees(t('pro.step.onHold'));
+  await shoot(page, 'pro-job-on-hold');
+});

@@ -87,6 +87,7 @@ export function Interruptions() {
   if (lostBecause) {
     return (
       <Sheet
+        unprompted
         title={t('pro.offer.lost')}
         onClose={forgetLoss}
         footer={<Acknowledge onPress={forgetLoss} />}
@@ -99,6 +100,7 @@ export function Interruptions() {
     const acknowledgeAll = () => acknowledge(news);
     return (
       <Sheet
+        unprompted
         title={t('pro.news.title')}
         onClose={acknowledgeAll}
         footer={<Acknowledge key={news.length} onPress={acknowledgeAll} />}
@@ -112,6 +114,7 @@ export function Interruptions() {
   if (!offer) return null;
   return (
     <Sheet
+      unprompted
       title={t('pro.offer.title')}
       onClose={() => setSeen([...seen, offer.id])}
       footer={<OfferAnswer key={offer.id} offer={offer} />}

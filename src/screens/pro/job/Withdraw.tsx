@@ -44,10 +44,11 @@ export function Withdraw({job}: {job: Booking}) {
           onSend={reason => withdraw.run({bookingId: job.id, reason})}
           onClose={() => setOpen(false)}
         >
-          <ChipGroup label={t('pro.withdraw.usual')}>
+          <ChipGroup columns={2} label={t('pro.withdraw.usual')}>
             {USUAL_REASONS.map(name => t(`pro.withdraw.reasons.${name}`)).map(reason => (
               <Chip
                 key={reason}
+                grow
                 label={reason}
                 selected={text === reason}
                 onPress={() => setText(reason)}

@@ -26,10 +26,11 @@ export function OfferAnswer({offer: {id: offerId, bookingId}}: {offer: Offer}) {
             <Text kind="strong">{t('pro.offer.why')}</Text>
             <Link label={t('pro.offer.keep')} onPress={() => setDeclining(false)} />
           </Row>
-          <ChipGroup many label={t('pro.offer.why')}>
+          <ChipGroup many columns={2} label={t('pro.offer.why')}>
             {DECLINE_REASONS.map(reason => (
               <Chip
                 key={reason}
+                grow
                 label={t(`pro.offer.reason.${reason}`)}
                 disabled={decline.busy}
                 onPress={() => decline.run({bookingId, offerId, reason})}
