@@ -1,3 +1,5 @@
+import {execFile} from 'node:child_process';
+import {promisify} from 'node:util';
 import {paths} from '../../domain/paths';
 
 export const DESK = {width: 1280, height: 800};
@@ -15,4 +17,12 @@ export async function editOf(world, id, change = _category => {}) {
   const {questions: _questions, ...category} = await world.get(paths.category(id));
   change(category);
   return category;
+}
+
+export const logOf = world => world.rows(world.db.collection('staffLog'));
+
+/** The real command. It inherits this process's environment, and so acts on the test's emulators. */
+export async function bootstrap(projectId, contact) {
+  const args = ['run', '--silent', 'bootstrap', '--', '--project', projectId, '--staff', contact];
+  return (await promisify(execFile)('npm', args)).stdout;
 }

@@ -50,8 +50,8 @@ interface Props {
 }
 
 /** Side by side at a desk, and one under the other on a phone. */
-export function Pair({children}: {children: ReactNode[]}) {
-  if (!useDesk()) return <Column gap={12}>{children}</Column>;
+export function Pair({stacked, children}: {stacked?: boolean; children: ReactNode[]}) {
+  if (!useDesk() || stacked) return <Column gap={12}>{children}</Column>;
   return (
     <Row align="flex-start">
       {children.map((child, index) => (
@@ -63,8 +63,8 @@ export function Pair({children}: {children: ReactNode[]}) {
   );
 }
 
-/** An item of a list, most of which wrap once. */
-const ITEM_HEIGHT = 44;
+/** An item of a list, some of which wrap. */
+const ITEM_HEIGHT = 32;
 
 const TextField = ({field, items}: {field: string; items: number}) => (
   <Field
@@ -74,6 +74,9 @@ const TextField = ({field, items}: {field: string; items: number}) => (
   />
 );
 
+/** These hold sentences, which need the pane's whole width. */
+const SENTENCES = /\b(headline|blurb|covers|hint)$/;
+
 /** The same words in both languages. As a `list`, each line is one item. */
 export function WordingField({field, hint, list}: Props & {list?: boolean}) {
   const {form} = useEditing();
@@ -81,7 +84,7 @@ export function WordingField({field, hint, list}: Props & {list?: boolean}) {
   const items = list ? Math.max(...fields.map(each => form[each]?.split('\n').length ?? 1)) : 0;
   return (
     <Column gap={6}>
-      <Pair>
+      <Pair stacked={list || SENTENCES.test(field)}>
         {fields.map(each => (
           <TextField key={each} field={each} items={items} />
         ))}

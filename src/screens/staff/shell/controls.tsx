@@ -1,5 +1,4 @@
 import {useState, type ComponentProps, type ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
 import {MAX_CONTACT_LENGTH} from '../../../../domain/model/contact';
 import {MAX_REASON_LENGTH} from '../../../../domain/policy';
 import {
@@ -16,6 +15,7 @@ import {
 } from '../../../components';
 import type {Action} from '../../../hooks/useAction';
 import {useWords} from '../../../hooks/useWords';
+import {RADIUS, themed} from '../../../theme';
 
 interface ChoiceProps<T> {
   label: string;
@@ -78,6 +78,7 @@ interface SearchProps {
 
 /** It searches on Enter, since half a code or a number finds nothing. Emptying it ends the search. */
 export function Search({label, sought, onSearch}: SearchProps) {
+  const styles = useStyles();
   const {t} = useWords();
   const [typed, setTyped] = useState<string | null>(null);
   const text = typed ?? sought;
@@ -124,10 +125,12 @@ interface StepperProps {
 }
 
 export function Stepper({label, value, onEarlier, onLater}: StepperProps) {
+  const styles = useStyles();
   const {t} = useWords();
   return (
-    <Row gap={8}>
+    <Row gap={4} style={styles.stepper}>
       <IconButton
+        bare
         icon="chevron-left"
         label={t('staff.earlier', {label})}
         disabled={!onEarlier}
@@ -137,6 +140,7 @@ export function Stepper({label, value, onEarlier, onLater}: StepperProps) {
         {value}
       </Text>
       <IconButton
+        bare
         icon="chevron-right"
         label={t('staff.later', {label})}
         disabled={!onLater}
@@ -202,4 +206,13 @@ export function AskingButton({button, words, onOpen, onConfirm, ...sheet}: Askin
   );
 }
 
-const styles = StyleSheet.create({inField: {marginRight: -10}});
+const useStyles = themed(({colours}) => ({
+  inField: {marginRight: -10},
+  stepper: {
+    padding: 3,
+    borderWidth: 1,
+    borderRadius: RADIUS.button,
+    borderColor: colours.line,
+    backgroundColor: colours.card,
+  },
+}));
