@@ -6,7 +6,7 @@ const WORD = /(?:^ma\.\s+)?[^\s,]+/gi;
 const wordsOf = (name: string) =>
   (name.trim().match(WORD) ?? []).filter((word, index) => index === 0 || !SUFFIX.test(word));
 
-export const firstName = (name: string): string => wordsOf(name)[0]?.replace(/\s+/, ' ') ?? '';
+export const firstName = (name: string): string => wordsOf(name)[0]?.replace(/\s+/, '\u00a0') ?? '';
 
 /** "Liza M.": all that the other side of a booking learns of a person's name. */
 export function publicName(name: string): string {
