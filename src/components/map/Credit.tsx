@@ -9,6 +9,7 @@ import type {Size} from './camera';
 import type {Box} from './labels';
 
 const [OWNER] = OUTLINE_ATTRIBUTION.split(',');
+const TWO_LINES_FROM_WIDTH = 330;
 
 function SmallPrint({text}: {text?: string}) {
   const backgroundColor = useMapColours().creditGround;
@@ -25,12 +26,10 @@ export const Credit = () => (
   </View>
 );
 
-export const creditBox = ({width, height}: Size): Box => ({
-  x: width / 2,
-  y: height - 13,
-  width,
-  height: 26,
-});
+export function creditBox({width, height}: Size): Box {
+  const tall = width < TWO_LINES_FROM_WIDTH ? 36 : 26;
+  return {x: width / 2, y: height - tall / 2, width, height: tall};
+}
 
 /** For a map too small for the whole credit: its owner's name, which opens the rest. */
 export function FoldedCredit() {

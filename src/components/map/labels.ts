@@ -66,12 +66,12 @@ const CITIES = CITY_SHAPES.map(({name, shape}): Name => ({
 })).sort((a, b) => b.spots.length - a.spots.length);
 
 const AROUND = [
-  named('water', 'Manila Bay', [14.57, 120.84], [14.55, 120.94], [14.64, 120.91]),
+  named('water', 'Manila Bay', [14.57, 120.84], [14.55, 120.88], [14.55, 120.94], [14.64, 120.91]),
   named(
     'water',
     'Laguna de Bay',
+    [14.37, 121.135],
     [14.43, 121.135],
-    [14.35, 121.15],
     [14.46, 121.09],
     [14.41, 121.08],
   ),

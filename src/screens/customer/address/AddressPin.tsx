@@ -15,10 +15,10 @@ import {
   ChipGroup,
   Column,
   Notice,
+  PinPicker,
   Problem,
   Section,
 } from '../../../components';
-import {PinPicker} from '../../../components/map/PinPicker';
 import type {AddressEditor} from '../../../hooks/useAddressDraft';
 import {useWords} from '../../../hooks/useWords';
 import {placeText} from './AddressText';

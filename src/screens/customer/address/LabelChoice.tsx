@@ -21,6 +21,7 @@ export function LabelChoice({label, onChange}: {label: string; onChange: (label:
       <ChipGroup label={t('address.label.title')}>
         {usual.map(name => (
           <Chip
+            grow
             key={name}
             icon={addressIcon(name)}
             label={name}
@@ -29,6 +30,7 @@ export function LabelChoice({label, onChange}: {label: string; onChange: (label:
           />
         ))}
         <Chip
+          grow
           label={t('address.label.other')}
           selected={own}
           onPress={() => choose(own ? label : '', true)}
