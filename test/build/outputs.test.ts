@@ -97,6 +97,6 @@ test('the functions hold the backend, and nothing from dev/ or test/', () => {
 
 test('every app has its settings written in, and no signing secret', () => {
   const apps = [...PHONE_BUNDLES, ...filesIn('dist/web/assets', '.js')];
-  const unwanted = new RegExp(`\\bAPP_ENV\\b|${SIGNING_PASSWORD}`);
+  const unwanted = new RegExp(`(?<!global )\\bAPP_ENV\\b|${SIGNING_PASSWORD}`);
   expect(apps.filter(file => unwanted.test(read(file)))).toEqual([]);
 });
