@@ -3,6 +3,7 @@ import type {Notification} from './notification';
 /** Something to be done outside the database, which a transaction can only promise. */
 export type Task =
   | {kind: 'gateway'; paymentId: string}
+  | {kind: 'proChanged'; bookingId: string}
   | {kind: 'alert'; userId: string; notification: Notification}
   | {kind: 'receipt'; bookingId: string}
   | {kind: 'unmatchedMail'; bookingId: string}

@@ -7,6 +7,7 @@ import {accountTasks} from './accounts/tasks';
 import {alertTasks} from './alerts/tasks';
 import {dispatchHandlers} from './bookings/dispatch';
 import {bookingHandlers} from './bookings/handlers';
+import {recheckPro} from './bookings/lifecycle';
 import {chatHandlers} from './chat/handlers';
 import type {Caller, Context} from './core/context';
 import type {Ports, WebhookHeaders} from './core/ports';
@@ -26,7 +27,12 @@ const handlers: AllHandlers = {
   staff: {...staffHandlers, ...dispatchHandlers},
 };
 
-const tasks: Context['tasks'] = {gateway: settlePayment, ...alertTasks, ...accountTasks};
+const tasks: Context['tasks'] = {
+  gateway: settlePayment,
+  proChanged: recheckPro,
+  ...alertTasks,
+  ...accountTasks,
+};
 
 /** The whole server as plain functions, with no Cloud Functions around it. */
 export function createServer(app: App, ports: Ports) {

@@ -1,6 +1,5 @@
 import {attempt} from '../../dev/sample/jobs';
 import {paths} from '../../domain/paths';
-import {recheckJobsOf} from '../../functions/src/bookings/dispatch';
 import {freshWorld} from '../support/serverWorld';
 import {at} from '../support/world';
 
@@ -131,17 +130,30 @@ test('a choice left unmade past the start cancels the booking, with no offer of 
 });
 
 describe('a pro who no longer qualifies for a job that they took', () => {
-  async function editLiza(fields) {
-    await world.db.doc(paths.provider('liza')).update(fields);
-    await recheckJobsOf(await world.server.context(), await world.get(paths.provider('liza')));
-  }
+  const providerId = 'liza';
+  const editLiza = fields => tess.call('staff', 'editPro', {providerId, ...fields});
+  const suspendLiza = () => tess.call('staff', 'suspendPro', {providerId, reason: 'A complaint'});
+
+  test('is put before staff even if the server dies right after the suspension', async () => {
+    await world.assigned(bea);
+    const commit = world.db.runTransaction.bind(world.db);
+    const dying = jest
+      .spyOn(world.db, 'runTransaction')
+      .mockImplementationOnce(commit)
+      .mockRejectedValue(new Error('Died'));
+    await suspendLiza();
+    dying.mockRestore();
+    expect(await world.openCases()).toEqual([]);
+    await world.pass(1);
+    expect(await world.openCases()).toMatchObject([{kind: 'proIneligible'}]);
+  });
 
   test('can neither set off nor begin until staff clear them', async () => {
     const id = await world.assigned(bea);
     for (const steps of [['setOff', 'arrive'], ['start']]) {
-      await editLiza({verified: false});
+      await suspendLiza();
       await expect(world.steps(id, ...steps)).toBeRefused('proIneligible');
-      await editLiza({verified: true});
+      await tess.call('staff', 'verifyPro', {providerId});
       await world.steps(id, ...steps);
     }
     expect((await world.booking(id)).status).toBe('in_progress');
@@ -159,7 +171,7 @@ describe('a pro who no longer qualifies for a job that they took', () => {
 
   test('qualifies again when it moves to a day that their health check covers', async () => {
     const id = await world.assigned(bea, {scheduledAt: at('Sun 10:00')});
-    await editLiza({healthCheckExpiresAt: '2027-01-09'});
+    await editLiza({healthDate: '2027-01-09'});
     expect(await world.openCases()).toMatchObject([{kind: 'proIneligible'}]);
     await move(id, 'Sat 10:00');
     expect(await world.openCases()).toEqual([]);

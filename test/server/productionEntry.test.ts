@@ -23,7 +23,7 @@ beforeAll(async () => {
   order = variantId => world.order(bea, {scheduledAt, variantId});
 
   for (const name of Object.keys(process.env)) {
-    if (/^(WEB|NOMINATIM|SMTP|MAIL|TURN)_/.test(name)) Reflect.deleteProperty(process.env, name);
+    if (/^(WEB|NOMINATIM|SMTP|SERVER|TURN)_/.test(name)) Reflect.deleteProperty(process.env, name);
   }
   process.env.FIREBASE_CONFIG = JSON.stringify({projectId: world.projectId});
   entry = require('../../functions/src');
@@ -42,6 +42,14 @@ describe('the production entry, with nothing configured', () => {
   test('tells the app that it has no SMS, mail or payments', async () => {
     const {result} = await callOn(entry.accounts, null, 'hello', {});
     expect(result).toMatchObject({sms: false, mail: false, payments: false});
+  });
+
+  test.each([
+    ['phone', '0917 123 4567'],
+    ['email', 'ana@ginhawa.example'],
+  ])('refuses to send a code by %s', async (kind, value) => {
+    const sent = callOn(entry.accounts, null, 'sendSignInCode', {kind, value, language: 'en'});
+    await expect(sent).rejects.toMatchObject(notSetUp);
   });
 
   test.each(['cleaning-regular-1br', 'aircon-repair'])('refuses to book %s', async variantId => {

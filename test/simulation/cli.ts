@@ -7,12 +7,12 @@ import {startTestStack} from '../support/stack';
 import {hearLog} from './faults';
 import {simulate} from './simulate';
 
-const USAGE = 'Usage: npm run simulate -- [--seed S] [--bookings N]';
+const USAGE = 'Usage: npm run simulate -- [--seed S] [--bookings N] [--racing PERCENT]';
 
-function wholeNumber(name, text, min) {
+function wholeNumber(name, text, min, max = 2 ** 31 - 1) {
   const number = /^\d+([,_]\d{3})*$/.test(text) ? Number(text.replace(/\D/g, '')) : NaN;
-  if (number >= min && number < 2 ** 31) return number;
-  throw new Error(`--${name} takes a whole number from ${min} to ${2 ** 31 - 1}, not "${text}".`);
+  if (number >= min && number <= max) return number;
+  throw new Error(`--${name} takes a whole number from ${min} to ${max}, not "${text}".`);
 }
 
 function readOptions() {
@@ -21,11 +21,13 @@ function readOptions() {
       options: {
         seed: {type: 'string', default: String(randomInt(2 ** 31))},
         bookings: {type: 'string', default: '200'},
+        racing: {type: 'string', default: '100'},
       },
     });
     return {
       seed: wholeNumber('seed', values.seed, 0),
       bookings: wholeNumber('bookings', values.bookings, 1),
+      racing: wholeNumber('racing', values.racing, 0, 100),
     };
   } catch (error) {
     throw new SetupProblem(`${error.message}\n${USAGE}`);
@@ -43,7 +45,7 @@ function listenToLog() {
 }
 
 runProgram(async onExit => {
-  const {seed, bookings} = readOptions();
+  const {seed, bookings, racing} = readOptions();
   console.log(`Seed ${seed}, ${bookings} bookings. Starting the emulators…`);
   await startTestStack(onExit);
   listenToLog();
@@ -51,7 +53,7 @@ runProgram(async onExit => {
   const started = Date.now();
   const onProgress = made =>
     console.log(`${made} of ${bookings} clean, ${Math.round((Date.now() - started) / 1000)} s`);
-  const report = await simulate({seed, bookings, onProgress});
+  const report = await simulate({seed, bookings, racing, onProgress});
 
   const problems = report.problems();
   console.log(`${report.figures()}\n`);

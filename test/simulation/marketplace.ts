@@ -1,4 +1,5 @@
 /** One marketplace's life: turns in which everyone acts at once, then calm, then the audit. */
+import pLimit from 'p-limit';
 import {START} from '../support/world';
 import {auditAll} from './audit';
 import {auditSchedules} from './audit/schedules';
@@ -55,7 +56,7 @@ const pageVisits = ({pages, world}, dice) =>
 function nextTime(market, dice) {
   const {now} = market;
   if (dice.chance(0.003)) return now + dice.between(1, 8) * DAY;
-  if (dice.chance(0.04)) return now + dice.pick([10, 15, 30, 30, 90, 400]) * MINUTE;
+  if (dice.chance(0.03)) return now + dice.pick([10, 15, 30, 30, 90, 400]) * MINUTE;
   const open = openOf(market);
   const busy = open.map(booking => situationOf(booking, now)).filter(name => name !== 'waiting');
   if (open.length === 0 || busy.some(name => name !== 'searching')) {
@@ -66,14 +67,15 @@ function nextTime(market, dice) {
   return Math.max(now, nextStart - dice.pick([3, 1, 0.5, 0.5, 0]) * HOUR);
 }
 
-async function atOnce(market, dice, moves) {
-  const results = await Promise.allSettled(moves.map(move => move(market, dice.fork())));
+async function play(market, dice, moves, atOnce = true) {
+  const limit = pLimit(atOnce ? Infinity : 1);
+  const results = await Promise.allSettled(moves.map(move => limit(move, market, dice.fork())));
   for (const {reason} of results) if (reason) market.report.problem(reason.stack);
   await market.look();
   auditSchedules(market, market.report.problem);
 }
 
-async function takeTurn(market, dice, wanted) {
+async function takeTurn(market, dice, {bookings: wanted, racing}) {
   const {lateWebhooks} = market.world;
   await market.setClock(nextTime(market, dice));
   // Alone, so that the books know which terms each order met.
@@ -81,13 +83,14 @@ async function takeTurn(market, dice, wanted) {
   const arriving = [...lateWebhooks].filter(
     webhook => dice.chance(0.25) && lateWebhooks.delete(webhook),
   );
-  await atOnce(market, dice, [
+  const moves = [
     ...ROUTINE.filter(([, chance]) => dice.chance(chance)).map(([move]) => move),
     ...market.bookings.flatMap(booking => movesOn(booking, market, dice)),
     ...newOrders(market, dice, wanted),
     ...pageVisits(market, dice),
     ...arriving.map(deliver),
-  ]);
+  ];
+  await play(market, dice, moves, dice.chance(racing / 100));
 }
 
 /** With nobody acting, sweeps until no timer and no owed work is left. */
@@ -100,7 +103,7 @@ async function letSettle(market, dice) {
     await market.setClock(
       Math.max(market.now + 2 * HOUR, Math.min(...due.map(({dueAt}) => dueAt))),
     );
-    await atOnce(market, dice, [sweep]);
+    await play(market, dice, [sweep]);
   }
   market.report.problem('Timers or owed work never came to an end');
 }
@@ -115,8 +118,8 @@ async function clearQueue(market, dice) {
   }
 }
 
-export async function runMarketplace({seed, bookings: wanted}, report) {
-  const dice = diceFrom(seed);
+export async function runMarketplace(plan, report) {
+  const dice = diceFrom(plan.seed);
   const market = createMarket(dice, report);
   const {world, books} = market;
   // People walk away from the last booking or so, which the server must not lose sight of.
@@ -125,10 +128,14 @@ export async function runMarketplace({seed, bookings: wanted}, report) {
     await market.setClock(START);
     await market.populate();
     world.startFaults();
-    for (let turn = 0; books.deals.size < wanted || openOf(market).length > leftOpen; turn++) {
+    for (
+      let turn = 0;
+      books.deals.size < plan.bookings || openOf(market).length > leftOpen;
+      turn++
+    ) {
       if (turn === MOST_TURNS) report.problem(`Bookings were still going after ${turn} turns`);
       if (report.hasProblems()) return;
-      await takeTurn(market, dice.fork(), wanted);
+      await takeTurn(market, dice.fork(), plan);
     }
 
     world.stopFaults();

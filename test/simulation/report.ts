@@ -33,8 +33,8 @@ export function createReport() {
         ...table('Faults provoked', 'faults'),
       ].join('\n'),
     problems: () =>
-      [...failures].flatMap(([{seed, bookings}, problems]) => [
-        `Seed ${seed} failed. To run it again: npm run simulate -- --seed ${seed} --bookings ${bookings}`,
+      [...failures].flatMap(([{seed, bookings, racing}, problems]) => [
+        `Seed ${seed} failed. To run it again: npm run simulate -- --seed ${seed} --bookings ${bookings} --racing ${racing}`,
         ...problems.map(problem => `  ${problem}`),
       ]),
   };

@@ -5,15 +5,19 @@ import {createReport} from './report';
 /** The emulator slows as a collection grows, so a long run is many small marketplaces. */
 const MARKETPLACE_SIZE = 40;
 /** A conflict over a lock stalls a marketplace for seconds, which the others put to use. */
-const AT_ONCE = 10;
+const AT_ONCE = 17;
 /** Far enough apart that runs with neighbouring seeds share no marketplace. */
 const SEED_STEP = 1_000_003;
 
-/** Runs marketplaces until `bookings` are made, or until one of them finds a problem. */
+/**
+ * Runs marketplaces until `bookings` are made, or until one of them finds a problem. `racing` is
+ * the percentage of turns in which people act at once, and not one after another.
+ */
 export async function simulate({
   seed,
   bookings,
   size = MARKETPLACE_SIZE,
+  racing,
   onProgress = _made => {},
 }) {
   const report = createReport();
@@ -21,6 +25,7 @@ export async function simulate({
   const plans = Array.from({length: Math.ceil(bookings / size)}, (_, index) => ({
     seed: (seed + index * SEED_STEP) % 2 ** 31,
     bookings: Math.min(size, bookings - index * size),
+    racing,
   }));
 
   let made = 0;

@@ -1,6 +1,5 @@
 /** What staff do to bookings. */
 import type {Candidate, dispatchActions} from '../../../domain/api/dispatch';
-import {SERVER} from '../../../domain/lifecycle/events';
 import {isPreference, kmFromHome, obstaclesOf, ranked} from '../../../domain/matching';
 import {cardFieldsOf, type Provider} from '../../../domain/model/provider';
 import {paths} from '../../../domain/paths';
@@ -11,7 +10,6 @@ import {read} from '../core/store';
 import {readJob} from '../matching/search';
 import {verifiedPros} from '../matching/times';
 import {event} from './handlers';
-import {changeBooking} from './timers';
 
 async function candidates(
   context: Context,
@@ -46,13 +44,6 @@ async function candidates(
       };
     })
     .sort((a, b) => tier(a) - tier(b));
-}
-
-/** After an edit to a pro: puts before staff each job that they no longer qualify for. */
-export async function recheckJobsOf(context: Context, pro: Provider): Promise<void> {
-  await Promise.all(
-    Object.keys(pro.holds).map(id => changeBooking(context, id, SERVER, {type: 'proChanged'})),
-  );
 }
 
 export const dispatchHandlers: Handlers<typeof dispatchActions> = {

@@ -1,9 +1,9 @@
 import {applyEvent} from '../../../domain/lifecycle/apply';
-import type {Actor, BookingEvent} from '../../../domain/lifecycle/events';
+import {SERVER, type Actor, type BookingEvent} from '../../../domain/lifecycle/events';
 import {needsOf} from '../../../domain/lifecycle/needs';
 import type {Booking} from '../../../domain/model/booking';
 import {paths} from '../../../domain/paths';
-import type {Context} from '../core/context';
+import type {Context, TaskHandler} from '../core/context';
 import {noting, type Facts} from '../core/log';
 import {transact} from '../core/store';
 
@@ -25,3 +25,8 @@ export function commitEvent(
     return booking;
   }).catch(noting(facts));
 }
+
+/** Owed for each of a pro's jobs when staff edit them, to see whether they still qualify for it. */
+export const recheckPro: TaskHandler<'proChanged'> = async (context, {bookingId}) => {
+  await commitEvent(context, bookingId, SERVER, {type: 'proChanged'});
+};

@@ -5,9 +5,8 @@ import {cardFieldsOf, type Provider} from '../../../domain/model/provider';
 import {notify} from '../../../domain/notify';
 import {paths} from '../../../domain/paths';
 import {refuse} from '../../../domain/refusal';
-import {recheckJobsOf} from '../bookings/dispatch';
 import type {UserContext} from '../core/context';
-import {read, type Unit} from '../core/store';
+import type {Unit} from '../core/store';
 import {logged} from './logged';
 
 async function changePro(
@@ -22,10 +21,11 @@ async function changePro(
     const pro = unit.records.get(path);
     const details = await change(pro, unit);
     unit.records.patch(paths.proCard(providerId), cardFieldsOf(pro));
+    for (const bookingId of Object.keys(pro.holds)) {
+      unit.records.owe({kind: 'proChanged', bookingId});
+    }
     return details && {providerId, ...details};
   });
-  const changed = await read(context, path);
-  if (changed) await recheckJobsOf(context, changed);
 }
 
 /** The ids without repeats. It refuses any that is not in the catalogue. */

@@ -18,10 +18,17 @@ function auditBooking(state, booking, same) {
     same(`The total agreed for ${code}`, deal.agreed, total);
 
   const paid = sum(entries.map(outOfPocket));
+  // A hold that could not be captured is still on the card, and it is before staff as well.
+  const uncaptured = state.payments.filter(
+    payment =>
+      payment.capture?.failed &&
+      entries.some(entry => entry.paymentId === payment.id && entry.state === 'held'),
+  );
+  const missing = beforeStaff('captureStuck') - sum(uncaptured.map(({kept}) => kept));
   const cost = status === 'cancelled' || due ? 0 : total - deal.refunded;
   same(
     `What was paid for ${code}, ${status}, apart from what stands before staff`,
-    paid - beforeStaff('refundStuck') + beforeStaff('captureStuck'),
+    paid - beforeStaff('refundStuck') + missing,
     cost,
   );
 

@@ -11,7 +11,7 @@ const UPSETS = {askToCancel: 0.01, askForHelp: 0.01, cancelBooking: 0.008, compl
 const BEFORE_START = {...UPSETS, withdraw: 0.02, assign: 0.015, cancel: 0.015, reschedule: 0.02};
 
 const CHANCES = {
-  unpaid: {pay: 0.2, checkPayment: 0.15, cancel: 0.015},
+  unpaid: {pay: 0.3, checkPayment: 0.15, cancel: 0.01},
   searching: {assign: 0.04, cancel: 0.005},
   offered: {accept: 0.7, decline: 0.17, assign: 0.03, cancel: 0.015},
   choosing: {choose: 0.4, assign: 0.05, cancel: 0.03},
