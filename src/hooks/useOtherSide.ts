@@ -1,6 +1,7 @@
 import type {Booking} from '../../domain/model/booking';
 import {HOUR, SECOND} from '../../domain/time';
 import {ringingFeed} from '../services/calls';
+import {serverNow} from '../services/clock';
 import {placeCall, useCalls, type OtherSide} from '../store/call';
 import {useLive} from './useLive';
 import {useNow} from './useNow';
@@ -29,8 +30,8 @@ export interface Ring {
 export function useRing(): Ring | null {
   const [call] = useLive(ringingFeed(useUser().id)).data ?? [];
   const silencedId = useCalls(calls => calls.silencedId);
-  const now = useNow(call ? SECOND : HOUR);
-  if (!call || call.id === silencedId || now >= call.dueAt) return null;
+  useNow(call ? SECOND : HOUR);
+  if (!call || call.id === silencedId || serverNow() >= call.dueAt) return null;
   const {id: callId, bookingId, callerId, callerName: name, providerId} = call;
   return {callId, other: {bookingId, name, proId: callerId === providerId ? providerId : null}};
 }

@@ -1,7 +1,7 @@
 import {
   collection,
   doc,
-  getDocFromServer,
+  getCountFromServer,
   limit,
   orderBy,
   query,
@@ -93,6 +93,14 @@ function write({bookingId, id, senderId, providerId, text, photo}: Parcel): Prom
   return batch.commit();
 }
 
+const copiesOf = ({bookingId, providerId, id}: Parcel) =>
+  query(
+    collection(db(), 'bookings', bookingId, 'messages'),
+    where('providerId', '==', providerId),
+    where('id', '==', id),
+    limit(1),
+  );
+
 /** Waits for as long as there is no connection. After `unknown`, it is safe to try again. */
 export async function deliver(parcel: Parcel): Promise<'stored' | 'refused' | 'unknown'> {
   try {
@@ -100,8 +108,8 @@ export async function deliver(parcel: Parcel): Promise<'stored' | 'refused' | 'u
     return 'stored';
   } catch {
     // Resending what had gone through is refused as an edit, so only reading it back can tell.
-    return getDocFromServer(doc(db(), chatPaths.message(parcel.bookingId, parcel.id))).then(
-      stored => (stored.exists() ? 'stored' : 'refused'),
+    return getCountFromServer(copiesOf(parcel)).then(
+      copies => (copies.data().count > 0 ? 'stored' : 'refused'),
       (error: FirestoreError) => (error.code === 'permission-denied' ? 'refused' : 'unknown'),
     );
   }

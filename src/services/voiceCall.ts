@@ -7,6 +7,7 @@ import {
   type Line,
 } from '../../domain/model/call';
 import {RING_LIFE} from '../../domain/policy';
+import {Refusal} from '../../domain/refusal';
 import {platform} from '../platform/current';
 import type {Microphone, VoicePeer} from '../platform/types';
 import {call as ask} from './api';
@@ -148,7 +149,8 @@ export class VoiceCall {
   private leave(ending: CallState['ending'], error?: unknown): void {
     if (this.state.ending) return;
     this.finish(ending, error);
-    this.tellServer();
+    // After a refusal the call isn't this phone's to end: another of the user's may have picked up.
+    if (!(error instanceof Refusal)) this.tellServer();
   }
 
   private tellServer(): void {

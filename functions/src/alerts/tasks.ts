@@ -1,5 +1,5 @@
 /** News that leaves the app. A task may run twice, so each send's key comes from the work's id. */
-import type {User} from '../../../domain/model/user';
+import {provedContacts, type User} from '../../../domain/model/user';
 import type {Work} from '../../../domain/model/work';
 import {ALERT_LIFE} from '../../../domain/notify';
 import {paths} from '../../../domain/paths';
@@ -21,13 +21,12 @@ const MAX_TRIES = 28;
 const MAX_STAFF_MAILED = 50;
 
 async function mail({ports}: Context, work: Work, reader: User, {path, ...draft}: Draft) {
-  const {id, email, emailProved, language} = reader;
-  if (!email || !emailProved) return;
+  const {id, language} = reader;
+  const to = provedContacts(reader).find(({kind}) => kind === 'email')?.value;
+  if (!to) return;
   const button = ports.webUrl ? {label: OPEN_APP[language], url: ports.webUrl + path} : undefined;
   try {
-    await ports.mail?.send(
-      composeMail({...draft, key: `${work.id}-${id}`, to: email, language, button}),
-    );
+    await ports.mail?.send(composeMail({...draft, key: `${work.id}-${id}`, to, language, button}));
   } catch (error) {
     if (work.tries < MAX_TRIES) throw error;
     logFailure('A mail was given up', {kind: work.kind, workId: work.id}, error);

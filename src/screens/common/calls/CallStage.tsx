@@ -23,6 +23,7 @@ import {
   Touchable,
   type IconName,
 } from '../../../components';
+import {useModalTurn} from '../../../hooks/useModalTurn';
 import {between, useMotion} from '../../../hooks/useMotion';
 import {useWords} from '../../../hooks/useWords';
 import type {OtherSide} from '../../../store/call';
@@ -36,6 +37,8 @@ const FACE = 120;
 export function Topmost({onBack, children}: {onBack: () => void; children: ReactNode}) {
   const {t} = useWords();
   useEffect(() => Keyboard.dismiss(), []);
+  // Holds back offers, which would otherwise open over Hang up.
+  useModalTurn({});
   return Platform.OS === 'ios' ? (
     <FullWindowOverlay>{children}</FullWindowOverlay>
   ) : (
