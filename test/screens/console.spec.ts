@@ -1,3 +1,5 @@
+import {openCase} from '../../domain/operations';
+import {transact} from '../../functions/src/core/store';
 import {at} from '../support/browser';
 import {editOf, unmatched} from '../support/consoleSteps';
 import {scene} from '../support/photographs';
@@ -55,6 +57,11 @@ scene('staff settle what is stuck', async ({world, open, shoot}) => {
   await world.goTo('Sat 07:20');
   const owed = await world.book(ana, {scheduledAt: at('Mon 09:00')});
   await ana.call('bookings', 'cancel', {bookingId: owed});
+  const job = await world.booking(late);
+  const reported = {senderId: 'liza', text: 'Can you pay me in cash instead?', photo: null};
+  await transact(await world.server.context(), async ({records}) =>
+    openCase(records, job, 'report', {raisedBy: 'bea', reported}),
+  );
   await unmatched(world, bea, {variantId: 'massage-shiatsu-60', scheduledAt: at('Sat 13:00')});
   await world.goTo('Sat 08:20');
 
@@ -156,6 +163,7 @@ scene('staff look after pros and their pay', async ({world, open, shoot}) => {
     ['more', 'more', t('staff.settings.Team.detail')],
     ['commission', 'commission', t('staff.commission.kept')],
     ['staff', 'team', LONG_NAME],
+    ['settings', 'account', 'tess@ginhawa.example'],
     ['log', 'log', /Liza Mendoza/],
   ]) {
     await page.goto(`/${path}`);

@@ -8,6 +8,7 @@ import {refuse} from '../../../domain/refusal';
 import type {Context} from '../core/context';
 import {list} from '../core/store';
 
+/** An e-mail need not be proved here: most customers sign up with a password. */
 async function holderOf({db}: Context, {kind, value}: Contact): Promise<User | undefined> {
   const [user] = await list<User>(
     kind === 'phone'

@@ -31,12 +31,8 @@ function CaseItem({matter, now}: {matter: Case; now: number}) {
     <Item
       to={['Case', {bookingId}]}
       picture={<ArtTile art={service.art} />}
-      title={
-        amount
-          ? joined(formatPesos(amount), say(service.name))
-          : joined(say(service.name), locality.city)
-      }
-      detail={joined(code, message || startText(words, scheduledAt, now))}
+      title={joined(!!amount && formatPesos(amount), say(service.name))}
+      detail={joined(code, locality.city, message || startText(words, scheduledAt, now))}
       badge={<Badge label={t(`staff.cases.${kind}.name`)} tone={caseTone(kind)} />}
     />
   );

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {canBeClosed} from '../../../../domain/console/cases';
 import type {CaseKind} from '../../../../domain/model/caseKinds';
 import type {Case} from '../../../../domain/model/operations';
@@ -27,7 +28,7 @@ function CloseButton({caseId, asker}: {caseId: string; asker: string | null}) {
   const close = useCall('staff', 'closeCase', () => showToast({title: t(`staff.${how}.done`)}));
   return (
     <AskingButton
-      button={{label: t(`staff.${how}.open`), look: asker ? 'primary' : 'plain'}}
+      button={{label: t(`staff.${how}.open`), ...(!asker && {look: 'plain', style: styles.flush})}}
       title={t(`staff.${how}.title`, {name: asker})}
       body={t(`staff.${how}.body`)}
       confirm={t(`staff.${how}.confirm`)}
@@ -76,7 +77,7 @@ export function CaseCard({
           <Caption colour={message ? 'muted' : 'text'}>
             {t(`staff.cases.${kind}.advice`, {amount})}
           </Caption>
-          <Row wrap gap={8}>
+          <Row wrap gap={16}>
             {children}
             {canBeClosed(kind) && <CloseButton caseId={id} asker={asker} />}
           </Row>
@@ -85,3 +86,5 @@ export function CaseCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({flush: {paddingHorizontal: 0, marginVertical: -10}});

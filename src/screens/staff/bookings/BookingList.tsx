@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {ScrollView} from 'react-native';
 import type {BookingMatch} from '../../../../domain/api/staff';
 import {
   ALL_BOOKINGS,
@@ -18,6 +19,7 @@ import {
   RadioRow,
   Row,
   Sheet,
+  useContentStyle,
 } from '../../../components';
 import {useAnswer} from '../../../hooks/useAction';
 import {useBookingList} from '../../../hooks/useConsole';
@@ -65,8 +67,8 @@ function Bookings({filter, match}: {filter: BookingFilter; match: BookingMatch |
           title={say(booking.service.name)}
           detail={joined(
             booking.code,
-            booking.customerName,
             when.dayAndTime(booking.scheduledAt, now),
+            booking.customerName,
           )}
           badge={<PhaseBadge booking={booking} />}
         />
@@ -77,19 +79,17 @@ function Bookings({filter, match}: {filter: BookingFilter; match: BookingMatch |
 
 function FoundBookings({filter}: {filter: BookingFilter}) {
   const {explain} = useWords();
+  const content = useContentStyle();
   const found = useAnswer('staff', 'findBookings', {text: filter.text});
-  if (found.error instanceof Refusal)
-    return (
-      <Filters>
-        <Problem text={explain(found.error)} />
-      </Filters>
-    );
+  if (found.data) return <Bookings filter={filter} match={found.data} />;
   return (
-    <Loaded from={found} rows={0}>
-      {match =>
-        match ? <Bookings filter={filter} match={match} /> : <NoBookings filter={filter} />
-      }
-    </Loaded>
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={content}>
+      {found.error instanceof Refusal ? (
+        <Problem text={explain(found.error)} />
+      ) : (
+        <Loaded from={found}>{() => <NoBookings filter={filter} />}</Loaded>
+      )}
+    </ScrollView>
   );
 }
 

@@ -2,8 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import {addressText} from '../../../../domain/model/address';
 import type {Booking, Visit} from '../../../../domain/model/booking';
 import {paths} from '../../../../domain/paths';
-import {AnswerFacts, IconButton, IconLine, RequestPhotos} from '../../../components';
+import {AnswerFacts, IconButton, IconLine, Loaded, RequestPhotos} from '../../../components';
 import {useRecord} from '../../../hooks/useConsole';
+import {together} from '../../../hooks/useLive';
 import {useWords} from '../../../hooks/useWords';
 import {Part} from '../shell/Pane';
 import {Person} from '../shell/Person';
@@ -11,23 +12,28 @@ import {Person} from '../shell/Person';
 export function People({booking: {customerId, providerId}}: {booking: Booking}) {
   const {t} = useWords();
   const navigation = useNavigation();
-  const customer = useRecord(paths.user, customerId).data;
-  const pro = useRecord(paths.user, providerId).data;
+  const both = together(useRecord(paths.user, customerId), useRecord(paths.user, providerId));
   return (
     <Part title={t('staff.people.title')}>
-      {customer && <Person user={customer} note={t('staff.people.customer')} />}
-      {pro && (
-        <Person user={pro} note={t('staff.pros.one')}>
-          {!pro.deletedAt && (
-            <IconButton
-              bare
-              icon="chevron-right"
-              label={t('staff.people.openPro')}
-              onPress={() => navigation.navigate('StaffPro', {providerId: pro.id})}
-            />
-          )}
-        </Person>
-      )}
+      <Loaded from={both} rows={1}>
+        {([customer, pro]) => (
+          <>
+            {customer && <Person user={customer} note={t('staff.people.customer')} />}
+            {pro && (
+              <Person user={pro} note={t('staff.pros.one')}>
+                {!pro.deletedAt && (
+                  <IconButton
+                    bare
+                    icon="chevron-right"
+                    label={t('staff.people.openPro')}
+                    onPress={() => navigation.navigate('StaffPro', {providerId: pro.id})}
+                  />
+                )}
+              </Person>
+            )}
+          </>
+        )}
+      </Loaded>
     </Part>
   );
 }

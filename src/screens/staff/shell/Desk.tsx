@@ -38,7 +38,7 @@ export function SectionScreen({route: {name}}: {route: {name: keyof typeof LISTS
   const {List, drawing} = LISTS[name];
   if (!useDesk()) return <List />;
   return (
-    <View style={styles.blank}>
+    <View role="main" style={styles.blank}>
       <EmptyState
         drawing={drawing}
         title={t('staff.choose.title')}
@@ -50,21 +50,20 @@ export function SectionScreen({route: {name}}: {route: {name: keyof typeof LISTS
 
 function Desk({route, children}: {route?: Route<string>; children: ReactNode}) {
   const styles = useStyles();
+  const {t} = useWords();
   const section = useDesk() && route && sectionOf(route);
   const List = section && section !== 'Overview' && LISTS[section].List;
   return (
     <SafeAreaView edges={section ? undefined : []} style={styles.desk}>
       {section && <SideBar current={section} />}
-      <View role={section ? 'main' : undefined} style={styles.desk}>
-        {List && (
-          <View style={styles.list}>
-            <OpenRoute value={route}>
-              <List />
-            </OpenRoute>
-          </View>
-        )}
-        <View style={styles.stack}>{children}</View>
-      </View>
+      {List && (
+        <View role="region" aria-label={t(`staff.sections.${section}`)} style={styles.list}>
+          <OpenRoute value={route}>
+            <List />
+          </OpenRoute>
+        </View>
+      )}
+      <View style={styles.stack}>{children}</View>
     </SafeAreaView>
   );
 }

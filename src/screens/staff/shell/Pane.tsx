@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {use, type ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, useWindowDimensions, View} from 'react-native';
 import {
   Caption,
@@ -18,6 +18,7 @@ import {
 import type {Loading} from '../../../hooks/useLive';
 import {useWords} from '../../../hooks/useWords';
 import {GUTTER, themed} from '../../../theme';
+import {OpenRoute} from './Item';
 
 /** Whether the window has room for the side bar and two panes. */
 export function useDesk(): boolean {
@@ -49,7 +50,11 @@ function DeskPane({
   const styles = useStyles();
   const content = useContentStyle();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.pane, !section && styles.detail]}>
+    <KeyboardAvoidingView
+      role={use(OpenRoute) ? undefined : 'main'}
+      behavior="padding"
+      style={[styles.pane, !section && styles.detail]}
+    >
       <Row style={styles.header}>
         {picture}
         <Column grow>
@@ -135,7 +140,7 @@ export function Part({
     <>
       {desk && <Divider />}
       <Section title={title} aside={aside}>
-        <Body gap={8}>{children}</Body>
+        <Body gap={12}>{children}</Body>
       </Section>
     </>
   );
