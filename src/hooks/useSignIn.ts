@@ -44,13 +44,14 @@ export function useCodeSignIn() {
 /** The code that changes the signed-in user's phone, e-mail or password. */
 export function useContactCode(onSaved: () => void) {
   const [sent, setSent] = useState<SentCode | null>(null);
-  return {
-    sent,
-    forget: () => setSent(null),
-    send: useCall('accounts', 'sendContactCode', setSent),
-    prove: useAction(async (proof: Proof) => {
-      await signInWithToken(await call('accounts', 'saveContact', checked(proof)));
-      onSaved();
-    }),
-  };
+  const send = useCall('accounts', 'sendContactCode', setSent);
+  const prove = useAction(async (proof: Proof) => {
+    await signInWithToken(await call('accounts', 'saveContact', checked(proof)));
+    onSaved();
+  });
+  function forget() {
+    setSent(null);
+    prove.clear();
+  }
+  return {sent, send, prove, forget};
 }

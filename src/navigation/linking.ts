@@ -17,16 +17,23 @@ const LINKS = {signedOut: AUTH_LINKS, customer: CUSTOMER_LINKS, pro: PRO_LINKS, 
 /** A link that was opened while signed out, and that leads behind the sign-in. */
 let waitingPath: string | null = null;
 let someoneEntered = false;
+let launched = false;
 
-export const linkingFor = (audience: Audience): LinkingOptions<Params> => ({
-  prefixes: [APP_SCHEME, platform().webUrl],
-  config: LINKS[audience],
-  getStateFromPath(path, config) {
-    const state = getStateFromPath(path, config);
-    if (!state && audience === 'signedOut') waitingPath = path;
-    return state;
-  },
-});
+export function linkingFor(audience: Audience): LinkingOptions<Params> {
+  // A phone keeps reporting the link that launched the app, and only the first navigator takes it.
+  const afterLaunch = launched && {getInitialURL: () => null};
+  launched = true;
+  return {
+    ...afterLaunch,
+    prefixes: [APP_SCHEME, platform().webUrl],
+    config: LINKS[audience],
+    getStateFromPath(path, config) {
+      const state = getStateFromPath(path, config);
+      if (!state && audience === 'signedOut') waitingPath = path;
+      return state;
+    },
+  };
+}
 
 /**
  * Where a waiting link leads, now that someone has signed in. It is followed once. A referral code

@@ -39,7 +39,7 @@ test('acceptance 5: a friend who signs up from a referral link gets ₱100.00 of
   await Promise.all([world.customer(), world.pro()]);
   const {referralCode} = await world.get(paths.customer('bea'));
   const page = await open(null, {path: `invite/${referralCode}`});
-  await page.waitForURL('/');
+  await expect(page).toHaveURL('/');
   await page.reload();
   await expect(page.field('Referral code (optional)')).toHaveValue(referralCode);
   await signUp(page);

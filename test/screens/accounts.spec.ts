@@ -62,3 +62,28 @@ scene('the account', async ({open, shoot}) => {
   await page.press(t('account.signOut.title'));
   await shoot(page, 'sign-out');
 });
+
+scene('past bookings of people who have left', async ({world, open, shoot}) => {
+  const [bea, ana, liza, tess] = await Promise.all([
+    world.customer(),
+    world.customer('ana'),
+    world.pro(),
+    world.staff(),
+  ]);
+  const [beas, anas] = [await world.completed(bea), await world.completed(ana)];
+  async function view(uid, bookingId, name) {
+    const page = await open(uid, {path: `booking/${bookingId}`});
+    await page.sees((await world.booking(bookingId)).code);
+    await shoot(page, name, {whole: true});
+  }
+
+  await ana.call('accounts', 'deleteAccount', {});
+  await view('liza', anas, 'job-customer-left');
+  await world.pass(8 * 24 * 60);
+  for (const {providerId, week, total} of await world.rows(world.db.collection('payouts'))) {
+    await tess.call('staff', 'markWeekPaid', {providerId, week, total, reference: 'TX-1'});
+  }
+  await liza.call('accounts', 'deleteAccount', {});
+  await view('bea', beas, 'booking-pro-left');
+  await view('tess', anas, 'console-both-left');
+});

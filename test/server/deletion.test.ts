@@ -162,14 +162,17 @@ test("a deleted pro is found nowhere in the database, and the customer's past bo
   await expectErased(bea, ['Beatriz']);
 });
 
-test("an earlier pro's deletion leaves their replacement's job and thread alone", async () => {
+test("an earlier pro's deletion leaves their replacement's job and thread, and an open request, alone", async () => {
   const id = await world.assigned(bea);
   await talk(id);
   await world.pro('mila', {name: 'Mila Ramos'});
   await tess.call('staff', 'assign', {bookingId: id, providerId: 'mila'});
   await world.db.doc(chatPaths.message(id, 'new')).set({providerId: 'mila', text: 'Hello'});
   await leave(liza);
-  expect(await traces(LIZA)).toEqual([]);
+  const {id: request} = (await world.openCases()).find(
+    ({kind, raisedBy}) => kind === 'help' && raisedBy === 'bea',
+  );
+  expect(await traces(LIZA)).toEqual([`cases/${request}: Lizabel`, `cases/${request}: Mendoza`]);
   expect(await world.rows(world.db.collection(`bookings/${id}/messages`))).toMatchObject([
     {text: 'Hello'},
   ]);

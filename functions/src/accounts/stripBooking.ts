@@ -93,7 +93,8 @@ export async function stripBooking(context: Context, id: string, userId: string)
     if (booking.customerId === userId) await stripCustomer(context, unit, booking, cases);
     else stripPro(booking, userId);
     for (const item of cases) {
-      if (isSide || [item.raisedBy, item.reported?.senderId].includes(userId)) {
+      // An earlier pro's leaving doesn't silence what others are still asking of staff.
+      if (isSide || !item.open || [item.raisedBy, item.reported?.senderId].includes(userId)) {
         Object.assign(item, {message: null, reported: null, answer: null});
       }
     }

@@ -82,11 +82,13 @@ export function CodeStep({
       footer={<Button label={label} busy={prove.busy} onPress={submit} />}
     >
       <Column gap={20}>
-        <Column gap={4} align="center">
-          <IconDisc
-            size={64}
-            name={contact.kind === 'phone' ? 'message-text-outline' : 'email-outline'}
-          />
+        <Column gap={4}>
+          <Column align="center">
+            <IconDisc
+              size={64}
+              name={contact.kind === 'phone' ? 'message-text-outline' : 'email-outline'}
+            />
+          </Column>
           <Text colour="muted" align="center">
             {t('auth.code.sentTo')}
           </Text>

@@ -87,7 +87,8 @@ export function SignInScreen({route, navigation}: RouteProps<'SignIn'>) {
   useEffect(() => {
     if (!linkedCode) return;
     setSignInDraft({referralCode: linkedCode});
-    navigation.setParams({code: undefined});
+    // The link leaves the address bar, or it would be followed a second time after sign-up.
+    navigation.reset({routes: [{name: 'SignIn'}]});
   }, [linkedCode, navigation]);
 
   return (

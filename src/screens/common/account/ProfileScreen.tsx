@@ -4,6 +4,7 @@ import {publicName} from '../../../../domain/names';
 import {
   Avatar,
   Button,
+  Card,
   Column,
   PhotoPickerSheet,
   Problem,
@@ -40,32 +41,34 @@ export default function ProfileScreen({navigation}: RouteProps<'ChangeProfile'>)
   );
   return (
     <Screen title={t('account.profile.title')} footer={footer}>
-      <Column gap={8} align="center">
-        <Avatar name={name.trim()} photo={photo} size={112} />
-        <Button
-          small
-          look="tonal"
-          icon="camera-outline"
-          label={t(photo ? 'account.profile.changePhoto' : 'common.photo.add')}
-          onPress={() => setPicking(true)}
-        />
-        {!!photo && (
+      <Card>
+        <Column gap={8} align="center">
+          <Avatar name={name.trim()} photo={photo} size={112} />
           <Button
             small
-            look="plainDanger"
-            label={t('common.photo.remove')}
-            onPress={() => setPhoto(null)}
+            look="tonal"
+            icon="camera-outline"
+            label={t(photo ? 'account.profile.changePhoto' : 'common.photo.add')}
+            onPress={() => setPicking(true)}
           />
-        )}
-      </Column>
-      <NameField
-        value={name}
-        hint={seenAs ? t('account.profile.seenAs', {name: seenAs}) : undefined}
-        error={refusalOf(saving)}
-        onChange={saving.clear}
-        onChangeText={setName}
-        onSubmitEditing={save}
-      />
+          {!!photo && (
+            <Button
+              small
+              look="plainDanger"
+              label={t('common.photo.remove')}
+              onPress={() => setPhoto(null)}
+            />
+          )}
+        </Column>
+        <NameField
+          value={name}
+          hint={seenAs ? t('account.profile.seenAs', {name: seenAs}) : undefined}
+          error={refusalOf(saving)}
+          onChange={saving.clear}
+          onChangeText={setName}
+          onSubmitEditing={save}
+        />
+      </Card>
       {picking && (
         <PhotoPickerSheet
           limits={PORTRAIT_LIMITS}
