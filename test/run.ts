@@ -2,7 +2,8 @@
  * `npm test`, or some of its parts. Other words go to Jest or Playwright:
  * `npm run test:server -- test/server/payments.test.ts`.
  *
- * `npm test -- stack` keeps test emulators running, and runs started meanwhile use those.
+ * `npm test -- stack` keeps test emulators running, and runs started meanwhile use those. Its
+ * functions are the ones that it started with.
  */
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';

@@ -22,6 +22,7 @@ html {
   color-scheme: light dark;
   background: var(--page);
   font-synthesis: none;
+  text-rendering: geometricprecision;
   -webkit-font-smoothing: antialiased;
 }
 
@@ -53,4 +54,8 @@ body {
 body :focus-visible:not(input, textarea) {
   outline: 2px solid var(--focus);
   outline-offset: 2px;
+}
+
+body :is(input, textarea) {
+  outline-style: none;
 }

@@ -1,12 +1,14 @@
 import {initializeApp} from 'firebase-admin/app';
 import {getFirestore} from 'firebase-admin/firestore';
 import {LAUNCH_CATALOGUE} from '../../domain/catalogue';
+import {chatPaths} from '../../domain/model/chat';
 import {paths} from '../../domain/paths';
-import {addDays, dayOf} from '../../domain/time';
+import {DAY} from '../../domain/time';
 import {PROJECT_ID, type StackPorts} from '../stack/ports';
 import {standInsOn} from '../standIns/onStack';
 import {addCustomer, addPro, addStaff, HOME} from './people';
 import {SAMPLE_PROS} from './pros';
+import {staffWork} from './staffWork';
 import {createStage} from './stage';
 import {CUBAO, HISTORIES, KAPITOLYO, OFFICE, thisWeek} from './stories';
 
@@ -37,10 +39,11 @@ export async function loadSampleData(ports: StackPorts): Promise<void> {
   ]);
   await Promise.all(HISTORIES.map(story => story(newStage())));
   await thisWeek(newStage());
-
-  const expiring = {healthCheckExpiresAt: addDays(dayOf(present), 9)};
-  await Promise.all(
-    [paths.provider('jun'), paths.proCard('jun')].map(path => db.doc(path).update(expiring)),
-  );
+  await staffWork(newStage());
   await server.runDue();
+
+  // Old news has been read.
+  const mark = {upTo: present - DAY};
+  const users = await db.collection('users').listDocuments();
+  await Promise.all(users.map(({id}) => db.doc(chatPaths.readMark(id, 'inbox')).set(mark)));
 }

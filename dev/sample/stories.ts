@@ -3,6 +3,7 @@ import type {Address} from '../../domain/model/address';
 import type {Verdict} from '../../domain/model/rating';
 import {paths} from '../../domain/paths';
 import {DAY, HOUR, MINUTE} from '../../domain/time';
+import {addSampleChat} from './chats';
 import type {Order} from './jobs';
 import {HOME} from './people';
 import type {Stage} from './stage';
@@ -52,7 +53,19 @@ async function visit(
   comment?: string,
 ) {
   stage.setClock(at - 2 * DAY + 7 * HOUR + 14 * MINUTE);
-  const bookingId = await stage.completed(stage.as(who), {...wishes, scheduledAt: at});
+  const bookingId = await stage.book(stage.as(who), {...wishes, scheduledAt: at});
+  const {pro} = await stage.openOffer(bookingId);
+  const {service, returnBy} = await stage.booking(await stage.accept(bookingId));
+  for (const [step, minutes] of [
+    ['setOff', -38],
+    ['arrive', -6],
+    ['start', 2],
+  ] as const) {
+    stage.setClock(at + minutes * MINUTE);
+    await pro.call('bookings', 'step', {bookingId, step});
+  }
+  stage.setClock(returnBy ? at + 20 * HOUR : at + service.minutes * MINUTE);
+  await stage.finish(bookingId);
   if (comment !== undefined) {
     const tags: Verdict['tags'] = comment ? ['onTime', 'thorough'] : ['friendly'];
     await stage.as(who).call('rewards', 'rate', {bookingId, stars: comment ? 5 : 4, tags, comment});
@@ -84,9 +97,10 @@ async function regular(stage: Stage): Promise<void> {
     {variantId: 'nails-mani-pedi-classic'},
     'Opened the sealed tools in front of me.',
   );
-  await had(1, 9, {...WITH_DISHES, rebookOf});
+  const latest = await had(1, 9, {...WITH_DISHES, rebookOf});
 
   const {db} = await stage.server.context();
+  await addSampleChat(db, latest);
   for (const id of ['liza', 'rosa', 'grace']) {
     await db.doc(paths.favourite('bea', id)).set({id, createdAt: stage.present});
   }
@@ -125,7 +139,7 @@ export async function thisWeek(stage: Stage): Promise<void> {
     address: KAPITOLYO,
     scheduledAt: stage.on(3, 13),
   };
-  await stage.assigned(ana, deep);
+  await addSampleChat((await stage.server.context()).db, await stage.assigned(ana, deep));
   await stage.assigned(miguel, {...WITH_DISHES, address: CUBAO, scheduledAt: stage.on(3, 8)});
   const repair = {variantId: 'aircon-repair', address: CUBAO, scheduledAt: stage.on(4, 10)};
   await miguel.call('bookings', 'askForHelp', {

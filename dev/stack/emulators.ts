@@ -17,9 +17,9 @@ export interface StackOptions {
   config: string;
   /** For logs and the CLI's own settings. */
   scratch: string;
-  /** It is rebuilt as it is edited. Left out, only Auth and Firestore start. */
+  /** Left out, only Auth and Firestore start. */
   functionsEntry?: string;
-  /** Where data is kept between runs. */
+  /** Where data is kept between runs. Such a stack also rebuilds its functions on each edit. */
   data?: string;
 }
 
@@ -44,13 +44,13 @@ function quietCli({ports, scratch}: StackOptions): NodeJS.ProcessEnv {
   };
 }
 
-async function buildFunctions({config, functionsEntry}: StackOptions, onExit: OnExit) {
+async function buildFunctions({config, functionsEntry, data}: StackOptions, onExit: OnExit) {
   if (!functionsEntry) return;
   const outfile = join(dirname(config), 'dev/functions/lib/index.js');
   const bundler = await context(functionsBuild(functionsEntry, outfile));
   onExit(() => bundler.dispose());
   await bundler.rebuild();
-  await bundler.watch();
+  if (data) await bundler.watch();
 }
 
 /** Starts the emulators, and returns once each of them, and each function's worker, answers. */
