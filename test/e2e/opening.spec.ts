@@ -66,7 +66,7 @@ test('an empty project opens for business, and its first job is assigned, refund
     await staff.field('Health check valid until').fill('July 6, 2027');
     await staff.press('Save');
     await staff.press('Verify');
-    await staff.sees('Rosa V. is verified');
+    await staff.sees('They get offers in their categories');
   });
 
   const bookingId =

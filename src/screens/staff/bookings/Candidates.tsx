@@ -17,6 +17,7 @@ import {
 import {useCall} from '../../../hooks/useAction';
 import {useFreshAnswer} from '../../../hooks/useConsole';
 import {useWords} from '../../../hooks/useWords';
+import {ActionRow} from '../shell/ActionRow';
 import {AskingButton, ShowMore} from '../shell/controls';
 import {joined} from '../shell/Item';
 import {Part} from '../shell/Pane';
@@ -63,36 +64,34 @@ function CandidateRow({booking, pro, best}: {booking: Booking; pro: Candidate; b
   );
   const money = t(paysAgain(booking) ? 'staff.assign.payAgain' : 'staff.assign.noCharge');
 
+  const button = pro.assignable && (
+    <AskingButton
+      button={{
+        label: t('staff.assign.open'),
+        'aria-label': `${t('staff.assign.open')}: ${name}`,
+        look: best ? 'primary' : 'tonal',
+      }}
+      title={t('staff.assign.title', {name})}
+      body={
+        booking.providerId
+          ? `${t('staff.assign.replaces', {name: booking.providerName})} ${money}`
+          : money
+      }
+      confirm={t('staff.assign.confirm', {name})}
+      progress={assign}
+      onConfirm={() => assign.run({bookingId: booking.id, providerId})}
+    >
+      <Notice tone="warning" text={pro.obstacles.length > 0 && t('staff.assign.overrides')} />
+      <Obstacles pro={pro} />
+    </AskingButton>
+  );
+
   return (
-    <Row>
-      <ProAvatar id={providerId} name={name} size={44} />
-      <Column grow gap={2}>
-        <Text kind="strong">{joined(name, pro.businessName)}</Text>
-        <RatingLine pro={pro} more={facts} />
-        <Obstacles pro={pro} />
-      </Column>
-      {pro.assignable && (
-        <AskingButton
-          button={{
-            label: t('staff.assign.open'),
-            'aria-label': `${t('staff.assign.open')}: ${name}`,
-            look: best ? 'primary' : 'tonal',
-          }}
-          title={t('staff.assign.title', {name})}
-          body={
-            booking.providerId
-              ? `${t('staff.assign.replaces', {name: booking.providerName})} ${money}`
-              : money
-          }
-          confirm={t('staff.assign.confirm', {name})}
-          progress={assign}
-          onConfirm={() => assign.run({bookingId: booking.id, providerId})}
-        >
-          <Notice tone="warning" text={pro.obstacles.length > 0 && t('staff.assign.overrides')} />
-          <Obstacles pro={pro} />
-        </AskingButton>
-      )}
-    </Row>
+    <ActionRow picture={<ProAvatar id={providerId} name={name} size={44} />} button={button}>
+      <Text kind="strong">{joined(name, pro.businessName)}</Text>
+      <RatingLine pro={pro} more={facts} />
+      <Obstacles pro={pro} />
+    </ActionRow>
   );
 }
 

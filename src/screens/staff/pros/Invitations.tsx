@@ -1,9 +1,10 @@
 import {useState} from 'react';
 import {contactText} from '../../../../domain/model/contact';
 import type {Invitation} from '../../../../domain/model/invitation';
-import {Button, Field, ListRow, Problem, Sheet, showToast, Text} from '../../../components';
+import {Button, Caption, Field, Problem, Sheet, showToast, Text} from '../../../components';
 import {useCall} from '../../../hooks/useAction';
 import {useWords} from '../../../hooks/useWords';
+import {ActionRow} from '../shell/ActionRow';
 import {AskingButton} from '../shell/controls';
 import {WorkFields, type Work} from './WorkFields';
 
@@ -74,21 +75,23 @@ export function InvitationRow({invitation: {id, contact, createdAt}}: {invitatio
   const {t, when} = useWords();
   const withdraw = useCall('staff', 'withdrawInvitation');
   const who = contactText(contact.value);
-  return (
-    <ListRow
-      title={who}
-      detail={t('staff.invite.sent', {time: when.dayAndTime(createdAt)})}
-      trailing={
-        <AskingButton
-          danger
-          button={{label: t('staff.withdraw.open'), look: 'neutral'}}
-          title={t('staff.withdraw.title')}
-          body={t('staff.withdraw.body', {who})}
-          confirm={t('staff.withdraw.confirm')}
-          progress={withdraw}
-          onConfirm={() => withdraw.run({invitationId: id})}
-        />
-      }
+  const button = (
+    <AskingButton
+      danger
+      button={{label: t('staff.withdraw.open'), look: 'neutral'}}
+      title={t('staff.withdraw.title')}
+      body={t('staff.withdraw.body', {who})}
+      confirm={t('staff.withdraw.confirm')}
+      progress={withdraw}
+      onConfirm={() => withdraw.run({invitationId: id})}
     />
+  );
+  return (
+    <ActionRow button={button}>
+      <Text kind="strong" selectable>
+        {who}
+      </Text>
+      <Caption>{t('staff.invite.sent', {time: when.dayAndTime(createdAt)})}</Caption>
+    </ActionRow>
   );
 }

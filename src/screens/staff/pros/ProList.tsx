@@ -55,7 +55,7 @@ const Joined = ({standing}: {standing: Exclude<Standing, 'invited'>}) => (
 const Invited = () => (
   <List from={useInvitations('pro')} empty={<NoPros among="invited" />}>
     {invitation => (
-      <Card list>
+      <Card>
         <InvitationRow invitation={invitation} />
       </Card>
     )}

@@ -1,9 +1,10 @@
 import type {ReactNode} from 'react';
 import {contactText} from '../../../../domain/model/contact';
 import type {User} from '../../../../domain/model/user';
-import {Avatar, Caption, Column, Row, Text} from '../../../components';
+import {Avatar, Caption, Text} from '../../../components';
 import {nameOfUser} from '../../../hooks/useConsole';
 import {useWords} from '../../../hooks/useWords';
+import {ActionRow} from './ActionRow';
 import {joined} from './Item';
 
 export const contactsOf = ({phone, email}: User): string =>
@@ -21,16 +22,12 @@ export function Person({
 }) {
   const name = nameOfUser(useWords(), user);
   return (
-    <Row>
-      <Avatar name={name} photo={user.photo} size={44} />
-      <Column grow>
-        <Text kind="strong">
-          {name}
-          {!!note && <Caption>{` · ${note}`}</Caption>}
-        </Text>
-        <Caption selectable>{contactsOf(user)}</Caption>
-      </Column>
-      {children}
-    </Row>
+    <ActionRow picture={<Avatar name={name} photo={user.photo} size={44} />} button={children}>
+      <Text kind="strong">
+        {name}
+        {!!note && <Caption>{` · ${note}`}</Caption>}
+      </Text>
+      <Caption selectable>{contactsOf(user)}</Caption>
+    </ActionRow>
   );
 }
