@@ -17,6 +17,7 @@ scene('a chat from its first message to its close', async ({world, open, shoot})
   await addSampleChat(world.db, bookingId);
   await page.sees(/Salamat po!/);
   await shoot(page, 'chat-toast');
+  await world.pass(5);
   await liza.call('chat', 'ring', {bookingId, callId: 'missed'});
   await liza.call('chat', 'hangUp', {callId: 'missed'});
   await page.sees(/You missed|May tawag/);
@@ -45,7 +46,9 @@ scene('a chat from its first message to its close', async ({world, open, shoot})
   await page.press(t('chat.failed'));
   await page.sees(t('chat.sent', {time: ''}));
   await bea.call('bookings', 'cancel', {bookingId});
-  await page.sees(t('chat.closed.cancelled'));
+  await page.press(/^(Money returned|Naibalik ang pera)/);
+  await page.press(t('chat.read'));
+  await page.sees(t('chat.failedClosed'));
   await shoot(page, 'chat-closed');
 });
 

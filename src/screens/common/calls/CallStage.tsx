@@ -81,7 +81,7 @@ export function CallStage({other: {name, proId}, status, detail, pulsing, childr
     <View style={[styles.stage, {paddingTop: top, paddingBottom: bottom}]}>
       <StatusBar barStyle="light-content" />
       <Gradient from={colours.deep} to={NIGHT} />
-      <ScrollView tabIndex={0} contentContainerStyle={[styles.column, styles.content]}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <Row gap={6}>
           <Icon name="lock-outline" size={16} colour="onBrand" />
           <Caption colour="onBrand">{t('chat.call.private')}</Caption>
@@ -99,10 +99,10 @@ export function CallStage({other: {name, proId}, status, detail, pulsing, childr
           </Text>
           {detail}
         </Column>
+        <Row align="flex-start" gap={0} style={styles.buttons}>
+          {children}
+        </Row>
       </ScrollView>
-      <Row align="flex-start" gap={0} style={[styles.column, styles.buttons]}>
-        {children}
-      </Row>
     </View>
   );
 }
@@ -135,8 +135,15 @@ const GLASS = `${colours.onBrand}24`;
 
 const styles = StyleSheet.create({
   stage: {flex: 1, backgroundColor: NIGHT},
-  column: {width: '100%', maxWidth: COLUMN, alignSelf: 'center', padding: GUTTER},
-  content: {flexGrow: 1, alignItems: 'center', paddingTop: 28},
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: COLUMN,
+    alignSelf: 'center',
+    alignItems: 'center',
+    paddingHorizontal: GUTTER,
+    paddingVertical: 28,
+  },
   person: {flexGrow: 1, justifyContent: 'center', maxWidth: '100%', paddingTop: GUTTER},
   halo: {padding: 10, marginBottom: 12, borderRadius: RADIUS.round, backgroundColor: GLASS},
   pulse: {
@@ -148,7 +155,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.round,
     backgroundColor: colours.onBrand,
   },
-  buttons: {paddingBottom: 44},
+  buttons: {alignSelf: 'stretch', paddingVertical: GUTTER},
   button: {flex: 1, alignItems: 'center', gap: 8},
   disc: {
     width: 68,
