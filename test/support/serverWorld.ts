@@ -40,6 +40,24 @@ function withFaults(service, faults, calls) {
   return {...service, ...Object.fromEntries(names.map(name => [name, faulty(name)]))};
 }
 
+/**
+ * A read that loses a lock ends its transaction, and the SDK then runs the transaction again. It
+ * knows that error by Firestore's words for it, which are not the emulator's.
+ */
+function retryAsOnFirestore(db) {
+  const runTransaction = db.runTransaction.bind(db);
+  db.runTransaction = body =>
+    runTransaction(transaction =>
+      body(transaction).catch(error => {
+        error.message = error.message.replace(
+          'Transaction is invalid or closed',
+          'transaction has expired',
+        );
+        throw error;
+      }),
+    );
+}
+
 /** `ports` replaces any of the stand-ins. The clock stands still until a test moves it. */
 export function createServerWorld(ports = {}) {
   const projectId = `demo-${randomUUID().slice(0, 13)}`;
@@ -78,6 +96,7 @@ export function createServerWorld(ports = {}) {
   };
   const server = createServer(app, allPorts);
   const db = getFirestore(app);
+  retryAsOnFirestore(db);
 
   return {
     ...worldOf({server, db, gateway, clock, inbox: async () => sent}),
