@@ -28,9 +28,12 @@ service cloud.firestore {
     function isText(value, min, max) {
       return value is string && value.size() >= min && value.size() <= max;
     }
+    function isWritten(value, max) { return isText(value, 1, max) && value.trim() != ''; }
+    function isId(value) { return value.matches('[A-Za-z0-9_-]{1,128}'); }
     function isWhole(value, min, max) { return value is int && value >= min && value <= max; }
     function isInstant(value) { return isWhole(value, 0, 4102444800000); }
-    function isJpeg(value, max) { return isText(value, 5, max) && value[0:4] == '/9j/'; }
+    // A browser puts a photo into a style, where anything but base64 could name another address.
+    function isJpeg(value, max) { return isText(value, 5, max) && value.matches('/9j/[A-Za-z0-9+/]+={0,2}'); }
     function isPoint(lat, lng) {
       return lat is number && lat >= -90 && lat <= 90 && lng is number && lng >= -180 && lng <= 180;
     }
@@ -40,16 +43,16 @@ service cloud.firestore {
       // A pro's name and photo go through the server, which keeps their public card in step.
       allow update: if isUser(userId)
         && changed().hasOnly(resource.data.role == 'pro' ? ['language'] : ['name', 'photo', 'language'])
-        && (!changed().hasAny(['name']) || isText(incoming().name, 1, 60))
+        && (!changed().hasAny(['name']) || isWritten(incoming().name, 60))
         && (incoming().photo == null || isJpeg(incoming().photo, 40000))
         && incoming().language in ['en', 'fil'];
 
       match /addresses/{addressId} {
         function isAddress(address) {
           return hasExactly(address, ['id', 'label', 'text', 'notes', 'lat', 'lng', 'city', 'area', 'approximate'])
-            && address.id == addressId
-            && isText(address.label, 1, 30)
-            && isText(address.text, 1, 200)
+            && address.id == addressId && isId(addressId)
+            && isWritten(address.label, 30)
+            && isWritten(address.text, 200)
             && isText(address.notes, 0, 300)
             && isPoint(address.lat, address.lng)
             && isText(address.city, 1, 40)
@@ -64,7 +67,7 @@ service cloud.firestore {
         allow read, delete: if isUser(userId);
         allow create, update: if isUser(userId)
           && hasExactly(incoming(), ['id', 'createdAt'])
-          && incoming().id == providerId
+          && incoming().id == providerId && isId(providerId)
           && isInstant(incoming().createdAt);
       }
 
@@ -75,8 +78,9 @@ service cloud.firestore {
       match /readMarks/{markId} {
         allow read: if isUser(userId);
         allow create, update: if isUser(userId)
+          && isId(markId)
           && hasExactly(incoming(), ['upTo'])
-          && incoming().upTo is number;
+          && incoming().upTo >= 0 && isInstant(int(incoming().upTo));
       }
     }
 
@@ -108,9 +112,10 @@ service cloud.firestore {
       }
       // Rules can't loop, so the days are checked as one text, and must split back into themselves.
       function areDays(days) {
+        let day = '[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])';
         return days is list && days.size() <= 60
           && (days.size() == 0
-            || (days.join(',').matches('([0-9]{4}-[01][0-9]-[0-3][0-9](,|$))+') && days.join(',').split(',') == days));
+            || (days.join(',').matches(day + '(,' + day + ')*') && days.join(',').split(',') == days));
       }
       function isPayoutAccount(to) {
         return hasExactly(to, ['kind', 'bank', 'holder', 'number'])
@@ -133,8 +138,9 @@ service cloud.firestore {
         && areSettings(incoming());
     }
 
+    // Anyone can sign up, so nobody gets to list every pro.
     match /proCards/{providerId} {
-      allow read: if signedIn();
+      allow get: if signedIn();
 
       match /reviews/{reviewId} {
         allow read: if signedIn();
@@ -162,6 +168,10 @@ service cloud.firestore {
 
       match /requestPhotos/{photoId} {
         allow read: if isCustomer() || isVisitingPro() || isStaff();
+      }
+
+      match /withdrawals/{withdrawalId} {
+        allow read: if isStaff();
       }
 
       // A pro reads only what was written under them, and only while the booking is theirs.
@@ -215,6 +225,7 @@ service cloud.firestore {
         allow read: if isSideOf(call());
         allow create: if isInOpenChat(booking(call().bookingId), call().providerId)
           && call().status == 'answered'
+          && isId(candidateId)
           && hasExactly(incoming(), ['senderId', 'candidate'])
           && incoming().senderId == uid()
           && isText(incoming().candidate, 1, 1000);

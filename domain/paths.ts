@@ -1,5 +1,5 @@
 import type {Address} from './model/address';
-import type {Booking, Health, RequestPhoto, Visit} from './model/booking';
+import type {Booking, Health, RequestPhoto, Visit, Withdrawal} from './model/booking';
 import type {Category} from './model/catalogue';
 import type {
   Customer,
@@ -18,6 +18,7 @@ import type {ProCard, Provider} from './model/provider';
 import type {Rating, Review} from './model/rating';
 import type {User} from './model/user';
 import type {Work} from './model/work';
+import type {ShortLived} from './rateLimit';
 
 /** A Firestore path that knows what is stored there. */
 export type Path<T = unknown> = string & {readonly holds?: T};
@@ -53,6 +54,7 @@ export const paths = {
   visit: (bookingId: string): Path<Visit> => `bookings/${bookingId}/private/visit`,
   health: (bookingId: string): Path<Health> => `bookings/${bookingId}/private/health`,
   requestPhoto: under<RequestPhoto>('bookings', 'requestPhotos'),
+  withdrawal: under<Withdrawal>('bookings', 'withdrawals'),
   offer: top<Offer>('offers'),
   payment: top<Payment>('payments'),
   rating: top<Rating>('ratings'),
@@ -60,5 +62,5 @@ export const paths = {
   logEntry: top<LogEntry>('staffLog'),
   settings: (): Path<BusinessSettings> => 'settings/business',
   work: top<Work>('work'),
-  rateLimit: top<{times: number[]}>('rateLimits'),
+  rateLimit: top<ShortLived & {times: number[]}>('rateLimits'),
 };

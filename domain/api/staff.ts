@@ -45,6 +45,8 @@ export const STAFF_REFUSALS = [
 
 export const MAX_REFERENCE_LENGTH = 80;
 export const MAX_CATEGORIES = 60;
+/** As JSON. A character can take three bytes, and a document holds 1 MiB. */
+export const MAX_CATEGORY_LENGTH = 200_000;
 /** The most records that one Firestore query can name. */
 export const MAX_IDS = 30;
 

@@ -1,5 +1,5 @@
 /** A booking's timeline with what only staff may know: which pro each step concerns, and why. */
-import type {Booking, TimelineEntry} from '../model/booking';
+import type {Booking, TimelineEntry, Withdrawal} from '../model/booking';
 import type {DeclineReason, Offer} from '../model/offer';
 
 export interface HistoryEntry extends TimelineEntry {
@@ -8,8 +8,12 @@ export interface HistoryEntry extends TimelineEntry {
   reason?: string | null;
 }
 
-export function historyOf(booking: Booking, offers: Offer[]): HistoryEntry[] {
-  const {timeline, round, withdrawals, quote, cancellation} = booking;
+export function historyOf(
+  booking: Booking,
+  offers: Offer[],
+  withdrawals: Withdrawal[],
+): HistoryEntry[] {
+  const {timeline, round, quote, cancellation} = booking;
   const unclaimed = new Set(offers);
 
   function offerClosed(status: Offer['status'], at: number) {

@@ -135,7 +135,9 @@ export function decline(change: Change, {offerId, reason}: Events['decline']): v
 
 export function withdraw(change: Change, {reason}: Events['withdraw']): void {
   const {booking, records, actor, now} = change;
-  booking.withdrawals.push({providerId: actor.id, reason, at: now});
+  const withdrawal = {providerId: actor.id, at: now};
+  booking.withdrawals.push(withdrawal);
+  records.put(paths.withdrawal(booking.id, records.newId()), {...withdrawal, reason});
   takeJobBack(change);
   addToTimeline(change, 'withdrawn');
 

@@ -1,7 +1,13 @@
 import * as z from 'zod';
 
-/** One path segment. Firestore reserves names that start and end with two underscores. */
-export const idSchema = z.string().regex(/^(?!__)[\w-]{1,128}$/);
+/**
+ * One path segment. Firestore reserves names that start and end with two underscores, and since ids
+ * are also keys of objects, none is a name that every object has, such as `constructor`.
+ */
+export const idSchema = z
+  .string()
+  .regex(/^(?!__)[\w-]{1,128}$/)
+  .refine(id => !(id in Object.prototype));
 /** Made by the app for a request that must not take effect twice. */
 export const requestIdSchema = idSchema.max(40);
 /** Epoch milliseconds, up to the year 2100. */

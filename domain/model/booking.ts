@@ -155,7 +155,7 @@ export const bookingSchema = z.object({
       offer: z.object({id: idSchema, providerId: idSchema, expiresAt: instantSchema}).nullable(),
     })
     .nullable(),
-  withdrawals: z.array(z.object({providerId: idSchema, reason: z.string(), at: instantSchema})),
+  withdrawals: z.array(z.object({providerId: idSchema, at: instantSchema})),
   paymentIds: z.array(idSchema),
   /** When a card hold must be captured before it lapses. */
   captureBy: instantSchema.nullable(),
@@ -197,6 +197,9 @@ export type Visit = z.infer<typeof visitSchema>;
 /** `private/health`: like the visit, but never staff. */
 export const healthSchema = z.object({answers: z.array(recordedAnswerSchema)});
 export type Health = z.infer<typeof healthSchema>;
+
+/** In `withdrawals`, for staff alone: the customer and the next pro both read the booking. */
+export type Withdrawal = Booking['withdrawals'][number] & {reason: string};
 
 export const requestPhotoSchema = z.object({id: idSchema, data: z.string()});
 export type RequestPhoto = z.infer<typeof requestPhotoSchema>;

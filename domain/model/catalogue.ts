@@ -14,8 +14,10 @@ export const ARTS = [
 export const artSchema = z.enum(ARTS);
 export type Art = z.infer<typeof artSchema>;
 
+const MAX_VARIANTS = 100;
+
 /** Left out, it means every variant of the category. */
-const variantIds = z.array(idSchema).optional();
+const variantIds = z.array(idSchema).max(MAX_VARIANTS).optional();
 
 export const variantSchema = z.object({
   id: idSchema,
@@ -91,6 +93,7 @@ export type Question = z.infer<typeof questionSchema>;
 
 const lines = z.array(wordingSchema).max(30);
 const minuteOfDay = z.int().min(0).max(1440);
+const turnaround = z.int().min(1).max(720);
 
 export const categorySchema = z.object({
   id: idSchema,
@@ -112,14 +115,14 @@ export const categorySchema = z.object({
    * Set where things are collected and brought back. Same-day then buys the faster return;
    * anywhere else it means a visit today.
    */
-  returnHours: z.object({standard: z.int().min(1), sameDay: z.int().min(1)}).nullable(),
+  returnHours: z.object({standard: turnaround, sameDay: turnaround}).nullable(),
   groupLabel: wordingSchema,
   optionLabel: wordingSchema,
   groups: z
     .array(z.object({id: idSchema, name: wordingSchema, hint: wordingSchema.optional()}))
     .max(12),
   defaultVariantId: idSchema,
-  variants: z.array(variantSchema).max(100),
+  variants: z.array(variantSchema).max(MAX_VARIANTS),
   addOns: z.array(addOnSchema).max(40),
   questions: z.array(questionSchema),
   included: lines,

@@ -8,7 +8,10 @@ export const COMPLAINT_TAGS = ['late', 'rushed', 'unfriendly', 'careless', 'dirt
 
 export const verdictSchema = z.object({
   stars: z.int().min(1).max(5),
-  tags: z.array(z.enum([...PRAISE_TAGS, ...COMPLAINT_TAGS])).max(PRAISE_TAGS.length),
+  tags: z
+    .array(z.enum([...PRAISE_TAGS, ...COMPLAINT_TAGS]))
+    .max(PRAISE_TAGS.length)
+    .overwrite(tags => [...new Set(tags)]),
   comment: z.string().trim().max(MAX_COMMENT_LENGTH),
 });
 export type Verdict = z.infer<typeof verdictSchema>;

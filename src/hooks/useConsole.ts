@@ -93,6 +93,7 @@ export const useBookingFile = (bookingId: string) =>
     useLive(feeds.offersOfFeed(bookingId)),
     useLive(feeds.paymentsOfFeed(bookingId)),
     useRecord(paths.visit, bookingId),
+    useLive(feeds.withdrawalsOfFeed(bookingId)),
   );
 
 export const usePros = (standing: Parameters<typeof feeds.prosFeed>[0]) =>

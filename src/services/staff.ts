@@ -2,7 +2,7 @@ import {collection, limit, orderBy, query, where} from 'firebase/firestore';
 import type {BookingMatch} from '../../domain/api/staff';
 import {CASE_GROUPS, type CaseGroup} from '../../domain/console/cases';
 import {BOOKING_STATES, type BookingFilter, type ProFilter} from '../../domain/console/filters';
-import type {Booking} from '../../domain/model/booking';
+import type {Booking, Withdrawal} from '../../domain/model/booking';
 import type {Payout} from '../../domain/model/earnings';
 import type {Invitation} from '../../domain/model/invitation';
 import type {Offer} from '../../domain/model/offer';
@@ -62,6 +62,11 @@ export const offersOfFeed = (bookingId: string) =>
 export const paymentsOfFeed = (bookingId: string) =>
   listFeed<Payment>(`allPaymentsOf/${bookingId}`, () =>
     query(collection(db(), 'payments'), where('bookingId', '==', bookingId)),
+  );
+
+export const withdrawalsOfFeed = (bookingId: string) =>
+  listFeed<Withdrawal>(`withdrawalsOf/${bookingId}`, () =>
+    collection(db(), 'bookings', bookingId, 'withdrawals'),
   );
 
 export const peopleFeed = (ids: string[]) =>

@@ -92,7 +92,7 @@ test('pros are found by the start of a name or business in any case, and custome
 test('a history names who declined and why, and whom staff assigned', async () => {
   const bookingId = await unmatched(world, bea);
   await staff('assign', {bookingId, providerId: 'liza'});
-  const history = historyOf(await world.booking(bookingId), await world.offersTo('liza'));
+  const history = historyOf(await world.booking(bookingId), await world.offersTo('liza'), []);
   expect(history.filter(({providerId}) => providerId)).toMatchObject([
     {type: 'offerDeclined', providerId: 'liza', declineReason: 'tooFar'},
     {type: 'assigned', providerId: 'liza'},

@@ -72,8 +72,9 @@ export function createServerWorld(ports = {}) {
   };
   const webhooks = [];
   const deliver = ({body, headers}) => server.webhook(Buffer.from(body), headers);
+  const ledger = memoryLedger();
   const gateway = createGateway({
-    ledger: memoryLedger(),
+    ledger,
     clock,
     pageUrl: id => `https://gateway.example/${id}`,
     refundOutcome: () => faults.refund(),
@@ -100,7 +101,7 @@ export function createServerWorld(ports = {}) {
 
   return {
     ...worldOf({server, db, gateway, clock, inbox: async () => sent}),
-    ...{app, projectId, ports: allPorts, faults, gatewayCalls, webhooks, deliver},
+    ...{app, projectId, ports: allPorts, faults, ledger, gatewayCalls, webhooks, deliver},
     async close() {
       await db.terminate();
       await Promise.all([emptyProject(projectId), deleteApp(app)]);

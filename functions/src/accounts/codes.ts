@@ -4,7 +4,7 @@ import type {SentCode} from '../../../domain/api/accounts';
 import type {Language} from '../../../domain/language';
 import type {Contact} from '../../../domain/model/contact';
 import {top} from '../../../domain/paths';
-import {admit} from '../../../domain/rateLimit';
+import {admit, keptFor, type ShortLived} from '../../../domain/rateLimit';
 import {refuse} from '../../../domain/refusal';
 import * as figures from '../../../domain/signIn';
 import {SECOND} from '../../../domain/time';
@@ -21,7 +21,7 @@ interface Purpose {
   userId: string | null;
 }
 
-interface Codes {
+interface Codes extends ShortLived {
   sentAt: number[];
   /** Null once it has been used. */
   latest: {
@@ -64,6 +64,7 @@ export async function sendCode(
     records.put(path, {
       sentAt: times,
       latest: {id, userId, hash, at: now, triesLeft: figures.CODE_TRIES},
+      ...keptFor(figures.CODES_TO_A_RECIPIENT, now),
     });
     return {key: id, at: now};
   });

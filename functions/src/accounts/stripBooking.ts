@@ -32,7 +32,7 @@ async function blankFreeText({db}: Context, unit: Unit, booking: Booking): Promi
     loadQuery<LogEntry>(db.collection('staffLog').where('details.bookingId', '==', id)),
     load(paths.rating(id), ...payments),
   ]);
-  blankReasons(booking.quote, booking.cancellation, ...booking.withdrawals);
+  blankReasons(booking.quote, booking.cancellation);
   blankReasons(...payments.flatMap(path => records.get(path).refunds));
   blankReasons(...log.map(({details}) => details));
   await blankRating(unit, id);
@@ -63,10 +63,9 @@ async function stripCustomer({db}: Context, unit: Unit, booking: Booking, cases:
 function stripPro(booking: Booking, proId: string): void {
   if (booking.providerId === proId) booking.providerName = '';
   if (booking.askedFor?.id === proId) booking.askedFor.name = '';
-  blankReasons(...booking.withdrawals.filter(({providerId}) => providerId === proId));
 }
 
-/** A customer takes the visit and every thread with them; a pro takes their own thread. */
+/** A customer takes the visit and every thread with them; a pro, their thread and reasons. */
 async function removeConversation({db}: Context, booking: Booking, userId: string) {
   const ref = db.doc(paths.booking(booking.id));
   const queries =
@@ -75,6 +74,7 @@ async function removeConversation({db}: Context, booking: Booking, userId: strin
       : [
           ref.collection('messages').where('providerId', '==', userId),
           ref.collection('photos').where('providerId', '==', userId),
+          ref.collection('withdrawals').where('providerId', '==', userId),
         ];
   const found = await Promise.all(queries.map(query => query.select().get()));
   await Promise.all(found.flatMap(({docs}) => docs.map(doc => doc.ref.delete())));

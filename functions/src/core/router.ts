@@ -4,6 +4,7 @@ import type {Action} from '../../../domain/api/action';
 import {paths} from '../../../domain/paths';
 import {refuse} from '../../../domain/refusal';
 import type {Caller, Context, Handlers} from './context';
+import {parse, tidy} from './input';
 import {noting} from './log';
 import {read} from './store';
 
@@ -12,16 +13,6 @@ export type AllHandlers = {[S in Subject]: Handlers<(typeof api)[S]>};
 type AnyHandler = (context: object, input: unknown) => Promise<unknown>;
 
 const requestSchema = z.object({action: z.string(), input: z.unknown()});
-
-function parse<T>(schema: z.ZodType<T>, value: unknown): T {
-  const parsed = schema.safeParse(value);
-  if (parsed.success) return parsed.data;
-  const [issue] = parsed.error.issues;
-  const field = String(issue?.path[0] ?? 'request');
-  return issue?.code === 'too_big' && issue.origin === 'string'
-    ? refuse('tooLong', {field, max: Number(issue.maximum)})
-    : refuse('badInput', {field});
-}
 
 /** A token stays valid for an hour after it is revoked, so the account's own document decides. */
 async function admitCaller(context: Context, {who}: Action, {session}: Caller) {
@@ -33,6 +24,12 @@ async function admitCaller(context: Context, {who}: Action, {session}: Caller) {
   return user;
 }
 
+/** A token also outlives a sign-in that was deleted in Firebase itself. */
+function refuseLostLogin(error: NodeJS.ErrnoException): never {
+  if (error.code === 'auth/user-not-found') refuse('signedOut');
+  throw error;
+}
+
 /** Finds the action, checks the caller and the input against the contract, and runs its handler. */
 export async function route(
   context: Context,
@@ -41,12 +38,14 @@ export async function route(
   request: unknown,
   caller: Caller,
 ): Promise<unknown> {
-  const {action: name, input} = parse(requestSchema, request);
+  const {action: name, input} = parse(requestSchema, tidy(request));
   const action = new Map<string, Action>(Object.entries(api[subject])).get(name);
   const handler = (handlers[subject] as Record<string, AnyHandler>)[name];
   if (!action || !handler) refuse('badInput', {field: 'action'});
 
   const user = await admitCaller(context, action, caller);
   const run = async () => handler({...context, ...caller, user}, parse(action.input, input));
-  return run().catch(noting({action: name}));
+  return run()
+    .catch(refuseLostLogin)
+    .catch(noting({action: name}));
 }

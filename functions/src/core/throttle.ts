@@ -1,6 +1,6 @@
 import {createHash} from 'node:crypto';
 import {paths} from '../../../domain/paths';
-import {admit, type RateLimit} from '../../../domain/rateLimit';
+import {admit, keptFor, type RateLimit} from '../../../domain/rateLimit';
 import type {Context} from './context';
 import {transact} from './store';
 
@@ -13,6 +13,7 @@ export async function throttle(context: Context, what: string, who: string, limi
   const path = paths.rateLimit(digest(what, who));
   await transact(context, async ({records, load}) => {
     await load(path);
-    records.put(path, {times: admit(records.find(path)?.times ?? [], limit, records.now)});
+    const times = admit(records.find(path)?.times ?? [], limit, records.now);
+    records.put(path, {times, ...keptFor(limit, records.now)});
   });
 }

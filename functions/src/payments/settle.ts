@@ -1,4 +1,4 @@
-import {nextCall} from '../../../domain/lifecycle/gateway';
+import {bookingIdOf, nextCall} from '../../../domain/lifecycle/gateway';
 import {idSchema} from '../../../domain/model/basics';
 import {paths} from '../../../domain/paths';
 import {refuse} from '../../../domain/refusal';
@@ -26,6 +26,7 @@ export const settlePayment: TaskHandler<'gateway'> = async (context, {paymentId}
 
 export async function takeWebhook(context: Context, body: Buffer, headers: WebhookHeaders) {
   const report = (await gatewayOf(context).readWebhook(body, headers)) ?? refuse('notAllowed');
-  if (!idSchema.safeParse(report.paymentId).success) refuse('notFound');
-  await followUp(context, await recordAnswer(context, {paymentId: report.paymentId, report}));
+  const {paymentId} = report;
+  if (!idSchema.safeParse(paymentId).success || !bookingIdOf(paymentId)) refuse('notFound');
+  await followUp(context, await recordAnswer(context, {paymentId, report}));
 }

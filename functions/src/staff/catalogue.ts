@@ -1,5 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
-import {MAX_CATEGORIES, type EditedCategory} from '../../../domain/api/staff';
+import {MAX_CATEGORIES, MAX_CATEGORY_LENGTH, type EditedCategory} from '../../../domain/api/staff';
 import {faultsOf, keepsAllParts} from '../../../domain/console/categoryChecks';
 import type {BusinessSettings} from '../../../domain/model/operations';
 import {paths} from '../../../domain/paths';
@@ -12,6 +12,9 @@ export const saveCategory = (context: UserContext, edited: EditedCategory) =>
   logged(context, 'saveCategory', async ({records, load, loadQuery}) => {
     const [fault] = faultsOf(edited);
     if (fault) refuse(fault.code, fault.params);
+    if (JSON.stringify(edited).length > MAX_CATEGORY_LENGTH) {
+      refuse('tooLong', {max: MAX_CATEGORY_LENGTH});
+    }
 
     const path = paths.category(edited.id);
     await load(path);

@@ -41,7 +41,7 @@ function BookingFile({booking}: {booking: Booking}) {
       aside={desk && cancel}
     >
       <Loaded from={useBookingFile(booking.id)}>
-        {([cases, offers, payments, visit]) => (
+        {([cases, offers, payments, visit, withdrawals]) => (
           <>
             {cases
               .filter(({open}) => open)
@@ -52,7 +52,13 @@ function BookingFile({booking}: {booking: Booking}) {
                 </CaseCard>
               ))}
             <Part title={t('staff.history.title')} aside={<PhaseBadge booking={booking} />}>
-              <History booking={booking} offers={offers} payments={payments} now={now} />
+              <History
+                booking={booking}
+                offers={offers}
+                withdrawals={withdrawals}
+                payments={payments}
+                now={now}
+              />
               {booking.open && (!desk || providerId !== null) && (
                 <Row wrap gap={8}>
                   {assignable && providerId !== null && (

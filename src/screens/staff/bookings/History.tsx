@@ -1,5 +1,5 @@
 import {historyOf, type HistoryEntry} from '../../../../domain/console/history';
-import type {Booking} from '../../../../domain/model/booking';
+import type {Booking, Withdrawal} from '../../../../domain/model/booking';
 import type {Offer} from '../../../../domain/model/offer';
 import type {Payment} from '../../../../domain/model/payment';
 import {dayOf} from '../../../../domain/time';
@@ -10,13 +10,14 @@ import {useWords} from '../../../hooks/useWords';
 interface Props {
   booking: Booking;
   offers: Offer[];
+  withdrawals: Withdrawal[];
   payments: Payment[];
   now: number;
 }
 
-export function History({booking, offers, payments, now}: Props) {
+export function History({booking, offers, withdrawals, payments, now}: Props) {
   const {t, when} = useWords();
-  const entries = historyOf(booking, offers);
+  const entries = historyOf(booking, offers, withdrawals);
   const nameOf = useNames(entries.map(({providerId}) => providerId));
   const latestFirst = [...payments].sort((a, b) => (b.paidAt ?? 0) - (a.paidAt ?? 0));
 
