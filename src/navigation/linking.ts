@@ -3,7 +3,7 @@ import {plainCode} from '../../domain/codes';
 import {APP_SCHEME, referralPath} from '../../domain/links';
 import type {Role} from '../../domain/model/user';
 import {platform} from '../platform/current';
-import {takeReferralCode} from '../store/signInDraft';
+import {setSignInDraft, takeReferralCode} from '../store/signInDraft';
 import type {Params} from './routes';
 import {AUTH_LINKS} from './routes/auth';
 import {CUSTOMER_LINKS} from './routes/customer';
@@ -19,6 +19,14 @@ let waitingPath: string | null = null;
 let someoneEntered = false;
 let launched = false;
 
+const REFERRAL_LINK = new RegExp(`^/?${referralPath('([^/?#]+)')}`);
+
+function keepForLater(path: string): void {
+  const code = REFERRAL_LINK.exec(path)?.[1];
+  if (code) setSignInDraft({referralCode: plainCode(code)});
+  else waitingPath = path;
+}
+
 export function linkingFor(audience: Audience): LinkingOptions<Params> {
   // A phone keeps reporting the link that launched the app, and only the first navigator takes it.
   const afterLaunch = launched && {getInitialURL: () => null};
@@ -29,7 +37,7 @@ export function linkingFor(audience: Audience): LinkingOptions<Params> {
     config: LINKS[audience],
     getStateFromPath(path, config) {
       const state = getStateFromPath(path, config);
-      if (!state && audience === 'signedOut') waitingPath = path;
+      if (!state && audience === 'signedOut') keepForLater(path);
       return state;
     },
   };

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {contactKindSchema, type ContactKind} from '../../../domain/model/contact';
@@ -19,7 +19,7 @@ import {useWaysIn} from '../../hooks/useSignIn';
 import {useWords} from '../../hooks/useWords';
 import type {RouteProps} from '../../navigation/routes';
 import {useOnline} from '../../store/connection';
-import {setSignInDraft, useSignInDraft} from '../../store/signInDraft';
+import {useSignInDraft} from '../../store/signInDraft';
 import {GUTTER} from '../../theme';
 import {ReferralField} from './fields';
 import {Hero} from './Hero';
@@ -78,18 +78,10 @@ function Referral() {
   );
 }
 
-export function SignInScreen({route, navigation}: RouteProps<'SignIn'>) {
+export function SignInScreen({navigation}: RouteProps<'SignIn'>) {
   const {t} = useWords();
   const online = useOnline();
   const {bottom} = useSafeAreaInsets();
-  const linkedCode = route.params?.code;
-
-  useEffect(() => {
-    if (!linkedCode) return;
-    setSignInDraft({referralCode: linkedCode});
-    // The link leaves the address bar, or it would be followed a second time after sign-up.
-    navigation.reset({routes: [{name: 'SignIn'}]});
-  }, [linkedCode, navigation]);
 
   return (
     <Page>
