@@ -4,7 +4,7 @@ import {CASE_KINDS} from '../model/caseKinds';
 import {invitedRoleSchema} from '../model/invitation';
 
 /** The staff actions that change something. */
-export const LOGGED_ACTIONS = [
+const LOGGED_ACTIONS = [
   'assign',
   'cancelBooking',
   'completeBooking',

@@ -42,7 +42,7 @@ function WeekSummary({week, payouts}: {week: Day; payouts: Payout[]}) {
   return (
     <Loaded from={totals} rows={1}>
       {({total, unpaid}) => (
-        <Card tone="primary">
+        <Card>
           <Row spread wrap>
             <Column>
               <Text kind="title">{formatPesos(total)}</Text>
