@@ -48,9 +48,10 @@ test.each([...ONE_FOR_EACH_ACTION.values()])(
       "another's booking": story.unrelated,
       "another's payment": story.unrelatedPaymentId,
     });
-    // Those that should never reach the handler can't disturb each other, so they go at once.
+    // Those that are sure to be refused can't disturb each other, so they go at once.
     const malformed = tries.filter(
-      ({input}) => attempt(() => parse(schema, tidy(input))) instanceof Refusal,
+      ({input, impossible}) =>
+        impossible || attempt(() => parse(schema, tidy(input))) instanceof Refusal,
     );
     const oneByOne = tries.filter(each => !malformed.includes(each)).map(each => [each]);
 
@@ -69,6 +70,8 @@ test.each([...ONE_FOR_EACH_ACTION.values()])(
     expect(faults).toEqual([]);
     expect({}).not.toHaveProperty('polluted');
   },
+  // A category has a hundred fields, which makes some 3,000 calls.
+  300_000,
 );
 
 test('a request that names no action of its subject is refused', async () => {

@@ -59,8 +59,10 @@ function fieldsOf(value, path = []) {
 
 function replaced(whole, [key, ...rest], value) {
   if (key === undefined) return value;
-  const copy = Array.isArray(whole) ? [...whole] : {...whole};
-  return Object.assign(copy, {[key]: replaced(whole[key], rest, value)});
+  const entries = Object.entries({...whole, [key]: replaced(whole[key], rest, value)}).filter(
+    ([, item]) => item !== undefined,
+  );
+  return Array.isArray(whole) ? entries.map(([, item]) => item) : Object.fromEntries(entries);
 }
 
 /** `otherIds` are tried in place of whatever could be an id. */
