@@ -88,9 +88,11 @@ test('the clock is set by the server again on returning to the app, and holds th
 test('signing out warns of an unsent message, and leaves nothing of the user’s on the device', async ({
   open,
 }) => {
-  const page = await open('bea', {path: `booking/${bookingId}/chat`});
+  const path = `booking/${bookingId}/chat`;
+  const page = await open('bea', {path});
   await page.sees('Salamat po!');
-  await page.context().setOffline(true);
+  await expect.poll(() => savedKeys(page, 'bea')).toContain('openBookings');
+  await restartOffline(page, path);
   await sendText(page, 'Never mind');
   await page.press('Back');
   await page.press('Account');
