@@ -1,9 +1,10 @@
 import {QueryClientProvider} from '@tanstack/react-query';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {StatusBar, useColorScheme} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Toasts} from './src/components';
+import {launchLinkOnce} from './src/navigation/linking';
 import {RootNavigator} from './src/navigation/RootNavigator';
 import {providePlatform} from './src/platform/current';
 import type {Platform} from './src/platform/types';
@@ -18,6 +19,7 @@ export default function App({platform}: {platform: Platform}) {
   useEffect(() => watchConnection(), []);
   useEffect(() => watchSession(), []);
 
+  const [launchLink] = useState(launchLinkOnce);
   const system = useColorScheme();
   const appearance = usePreferences(preferences => preferences.appearance);
   const dark = (appearance === 'system' ? system : appearance) === 'dark';
@@ -28,7 +30,7 @@ export default function App({platform}: {platform: Platform}) {
         <SafeAreaProvider>
           <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
           <ErrorBoundary FallbackComponent={CrashScreen} onError={platform.reportCrash}>
-            <RootNavigator />
+            <RootNavigator launchLink={launchLink} />
           </ErrorBoundary>
           <Toasts />
         </SafeAreaProvider>

@@ -19,6 +19,18 @@ const forbid = (files, ...patterns) => ({
   rules: {'no-restricted-imports': ['error', {patterns: [tooling, ...patterns]}]},
 });
 
+const NOT_ON_PHONES = "Phones don't have it. Put it behind the Platform, or do without.";
+/** What React Native adds to the language, of all that browsers and Node have. */
+const PHONE_GLOBALS = /^(console|queueMicrotask|(set|clear)(Timeout|Interval))$/;
+const missingGlobals = Object.keys({...globals.browser, ...globals.node})
+  .filter(name => !PHONE_GLOBALS.test(name))
+  .concat('Intl', 'Iterator')
+  .map(name => ({name, message: NOT_ON_PHONES}));
+const missingMethods = ['toSorted', 'groupBy', 'fromAsync'].map(property => ({
+  property,
+  message: NOT_ON_PHONES,
+}));
+
 export default defineConfig(
   {ignores: ['android', 'ios', 'dist', '.local', '**/lib']},
   js.configs.recommended,
@@ -50,7 +62,11 @@ export default defineConfig(
   },
   forbid(['App.tsx', 'index.js', 'web/**', 'scripts/**', 'src/**']),
   forbid(['functions/src/**'], upward('src')),
-  forbid(['src/{screens,components,navigation}/**'], storage, upward('services', 'functions')),
+  forbid(['src/{screens,components,navigation}/**'], storage, upward('services', 'functions'), {
+    regex: '^react-native$',
+    importNames: ['Alert', 'BackHandler', 'SafeAreaView'],
+    message: "It doesn't work on both phones and in browsers. A shared component or hook does.",
+  }),
   forbid(['src/{hooks,store}/**'], storage, upward('screens', 'components', 'functions')),
   forbid(['src/services/**'], upward('screens', 'components', 'hooks', 'store', 'functions')),
   forbid(['domain/**'], upward('src', 'functions'), {
@@ -58,10 +74,19 @@ export default defineConfig(
     message: 'The domain is pure.',
   }),
   {
+    files: ['index.js', 'App.tsx', 'src/**', 'domain/**'],
+    ignores: ['src/platform/web/**'],
+    rules: {
+      'no-restricted-globals': ['error', {globals: missingGlobals, checkGlobalObject: true}],
+      'no-restricted-properties': ['error', ...missingMethods],
+    },
+  },
+  {
     files: ['domain/**', 'src/{screens,components}/**'],
     rules: {
       'no-restricted-properties': [
         'error',
+        ...missingMethods,
         {object: 'Date', property: 'now', message: "The only clock is the server's."},
       ],
     },

@@ -1,10 +1,11 @@
 import {useState, type ReactNode, type Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {readPesos} from '../../domain/money';
+import {useSpoken} from '../hooks/useSpoken';
 import {useWords} from '../hooks/useWords';
 import {FONTS, RADIUS, themed, useTheme} from '../theme';
 import {Column, Row} from './Layout';
-import {Caption, Text} from './Text';
+import {Caption, MAX_TEXT_SCALE, Text} from './Text';
 
 export interface FieldProps extends TextInputProps {
   label: string;
@@ -22,13 +23,24 @@ export interface FieldProps extends TextInputProps {
 
 export const fits = (text: string, limit: number): boolean => text.trim().length <= limit;
 
-export function Field({label, hideLabel, hint, error, limit, before, after, style, ...input}: FieldProps) {
+export function Field({
+  label,
+  hideLabel,
+  hint,
+  error,
+  limit,
+  before,
+  after,
+  style,
+  ...input
+}: FieldProps) {
   const styles = useStyles();
   const {colours, dark} = useTheme();
   const {t} = useWords();
   const [focused, setFocused] = useState(false);
   const over = limit !== undefined && !fits(input.value, limit);
   const problem = over ? t('common.overLimit', {max: limit}) : error;
+  useSpoken(problem);
 
   return (
     <Column gap={6}>
@@ -40,6 +52,9 @@ export function Field({label, hideLabel, hint, error, limit, before, after, styl
           aria-invalid={!!problem}
           placeholderTextColor={colours.muted}
           keyboardAppearance={dark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          // iOS brings a field of several lines above the keyboard only if it doesn't scroll itself.
+          scrollEnabled={!input.multiline}
           {...input}
           onFocus={event => {
             setFocused(true);
@@ -52,11 +67,22 @@ export function Field({label, hideLabel, hint, error, limit, before, after, styl
           style={[styles.input, input.multiline && styles.multiline, style]}
         />
         {limit !== undefined && (input.multiline || over) && (
-          <Caption colour={over ? 'danger' : 'muted'} style={styles.counter}>{`${input.value.trim().length}/${limit}`}</Caption>
+          <Caption
+            colour={over ? 'danger' : 'muted'}
+            style={styles.counter}
+          >{`${input.value.trim().length}/${limit}`}</Caption>
         )}
         {after}
       </View>
-      {problem ? <Row><Caption role="alert" colour="danger">{problem}</Caption></Row> : !!hint && <Caption>{hint}</Caption>}
+      {problem ? (
+        <Row aria-live="polite">
+          <Caption role="alert" colour="danger">
+            {problem}
+          </Caption>
+        </Row>
+      ) : (
+        !!hint && <Caption>{hint}</Caption>
+      )}
     </Column>
   );
 }
@@ -89,7 +115,15 @@ const useStyles = themed(({colours}) => ({
   focused: {borderColor: colours.primary, boxShadow: `0 0 0 1px ${colours.primary}`},
   wrong: {borderColor: colours.danger},
   // The box shows the focus, so the input needs no ring of its own.
-  input: {flex: 1, minWidth: 0, minHeight: 50, fontFamily: FONTS.medium, fontSize: 16, color: colours.text, outlineWidth: 0},
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 50,
+    fontFamily: FONTS.medium,
+    fontSize: 16,
+    color: colours.text,
+    outlineWidth: 0,
+  },
   multiline: {minHeight: 84, paddingVertical: 14, textAlignVertical: 'top'},
   counter: {alignSelf: 'flex-end', marginBottom: 15, flexShrink: 0},
 }));

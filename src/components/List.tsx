@@ -23,6 +23,8 @@ export function List<T extends {id: string}>({from, header, empty, children}: Pr
       onEndReached={from.loadMore}
       onEndReachedThreshold={1}
       windowSize={7}
+      // Android would detach a row that the keyboard pushes out of view, and close its sheet.
+      removeClippedSubviews={false}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={useContentStyle()}

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
+import {useSpoken} from '../hooks/useSpoken';
 import {RADIUS, useTheme, type Tone} from '../theme';
 import {Icon, type IconName} from './Icon';
 import {Row} from './Layout';
@@ -26,16 +27,26 @@ interface Props {
 
 export function Notice({text, tone = 'muted', icon = ICONS[tone], bare, children}: Props) {
   const backgroundColor = useTheme().colours[`${tone}Tint`];
+  useSpoken(tone === 'danger' && text);
   if (!text) return null;
   return (
-    <Row gap={10} role={tone === 'danger' ? 'alert' : undefined} aria-live="polite" style={!bare && [styles.box, {backgroundColor}]}>
+    <Row
+      gap={10}
+      role={tone === 'danger' ? 'alert' : undefined}
+      aria-live="polite"
+      style={!bare && [styles.box, {backgroundColor}]}
+    >
       <Icon name={icon} size={20} colour={tone} />
-      <Caption grow colour={bare ? 'muted' : tone}>{text}</Caption>
+      <Caption grow colour={bare ? 'muted' : tone}>
+        {text}
+      </Caption>
       {children}
     </Row>
   );
 }
 
-export const Problem = (props: Pick<Props, 'text' | 'children'>) => <Notice tone="danger" {...props} />;
+export const Problem = (props: Pick<Props, 'text' | 'children'>) => (
+  <Notice tone="danger" {...props} />
+);
 
 const styles = StyleSheet.create({box: {padding: 12, borderRadius: RADIUS.chip}});

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Image, Modal, View, type ImageStyle} from 'react-native';
+import {Image, StatusBar, View, type ImageStyle} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {PHOTO_LIMITS, type PhotoLimits} from '../../domain/model/basics';
 import {useRequestPhoto} from '../hooks/useBookings';
@@ -13,6 +13,7 @@ import {Button, IconButton} from './Button';
 import {Icon} from './Icon';
 import {Row} from './Layout';
 import {Problem} from './Notice';
+import {Overlay} from './Overlay';
 import {Sheet} from './Sheet';
 import {Touchable} from './Touchable';
 
@@ -47,9 +48,11 @@ export function Thumbnail({
         <Image source={jpegSource(data)} style={styles.fill} />
       </Touchable>
       {showing && (
-        <Modal statusBarTranslucent aria-label={t('common.photo.name')} onRequestClose={close}>
+        <Overlay label={t('common.photo.name')} onClose={close}>
+          <StatusBar barStyle="light-content" />
           <View style={styles.stage}>
             <Image
+              accessible
               source={jpegSource(data)}
               aria-label={t('common.photo.name')}
               resizeMode="contain"
@@ -62,7 +65,7 @@ export function Thumbnail({
               style={[styles.close, {top: top + 12}]}
             />
           </View>
-        </Modal>
+        </Overlay>
       )}
     </>
   );

@@ -3,6 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {use, useState, type ReactNode, type Ref} from 'react';
 import {KeyboardAvoidingView, ScrollView, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useAndroidBack} from '../hooks/useAndroidBack';
 import {useWords} from '../hooks/useWords';
 import {useOnline} from '../store/connection';
 import {COLUMN, GUTTER, TARGET, themed, useTheme} from '../theme';
@@ -14,17 +15,22 @@ import {Notice} from './Notice';
 import {TAB_BAR_ROOM} from './TabBar';
 import {Caption, Text} from './Text';
 
+/** The room under a footer. What it keeps for the home bar can go behind the keyboard. */
+export const useFootRoom = (): number => Math.max(useSafeAreaInsets().bottom, GUTTER);
+
 /** The sky, and a column that keeps clear of the keyboard and is centred in a wide window. */
 export function Page({children}: {children: ReactNode}) {
   const styles = useStyles();
   const {colours} = useTheme();
   const wide = useWide();
+  const footRoom = useFootRoom();
   return (
     <View style={styles.window}>
       {wide && <WideBackdrop />}
       <KeyboardAvoidingView
         role="main"
         behavior="padding"
+        keyboardVerticalOffset={GUTTER - footRoom}
         style={[styles.column, wide && styles.wideColumn]}
       >
         <Gradient from={colours.sky} to={colours.background} height={300} />
@@ -80,9 +86,11 @@ export function Screen(props: ScreenProps) {
   const {t} = useWords();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const footRoom = useFootRoom();
   const content = useContentStyle();
   const [locked, setLocked] = useState(false);
   const {width, fontScale} = useWindowDimensions();
+  useAndroidBack(onBack);
   const large =
     root && title.length * TITLE_LETTER * fontScale < Math.min(width, COLUMN) - 2 * GUTTER - TARGET;
 
@@ -121,11 +129,7 @@ export function Screen(props: ScreenProps) {
           <ScrollLock value={setLocked}>{children}</ScrollLock>
         </ScrollView>
       )}
-      {!!footer && (
-        <View style={[styles.footer, {paddingBottom: Math.max(insets.bottom, GUTTER)}]}>
-          {footer}
-        </View>
-      )}
+      {!!footer && <View style={[styles.footer, {paddingBottom: footRoom}]}>{footer}</View>}
     </Page>
   );
 }

@@ -1,8 +1,8 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {
   Animated,
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -16,6 +16,8 @@ import {COLUMN, GUTTER, themed} from '../theme';
 import {useWide} from './Backdrop';
 import {IconButton} from './Button';
 import {Column, Row} from './Layout';
+import {Overlay} from './Overlay';
+import {useFootRoom} from './Screen';
 import {Text} from './Text';
 
 export interface SheetProps {
@@ -30,33 +32,30 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-/** Rises over the screen for as long as it is rendered. In a wide window it is a dialog. */
-export const Sheet = (props: SheetProps) => useModalTurn(props) && <Panel {...props} />;
+/** Rises for as long as it is rendered and its screen is in front. In a wide window it is a dialog. */
+export const Sheet = (props: SheetProps) =>
+  useModalTurn({unprompted: props.unprompted, open: useIsFocused()}) && <Panel {...props} />;
 
 function Panel({title, header, onClose, footer, unprompted, children}: SheetProps) {
   const styles = useStyles();
   const {t} = useWords();
   const insets = useSafeAreaInsets();
+  const footRoom = useFootRoom();
   const wide = useWide();
   const translateY = between(useMotion(1, {from: 0}), 48, 0);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={GUTTER - footRoom}
         style={[styles.scrim, wide && styles.centred, {paddingTop: insets.top + 24}]}
       >
         <Animated.View
           style={[
             styles.panel,
             wide && styles.dialog,
-            {paddingBottom: Math.max(insets.bottom, GUTTER), transform: [{translateY}]},
+            {paddingBottom: footRoom, transform: [{translateY}]},
           ]}
         >
           <Row gap={4} style={styles.header}>
@@ -88,7 +87,7 @@ function Panel({title, header, onClose, footer, unprompted, children}: SheetProp
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         )}
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

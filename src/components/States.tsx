@@ -23,9 +23,15 @@ export function EmptyState({drawing, title, body, action}: EmptyProps) {
   const styles = useStyles();
   return (
     <Column gap={8} align="center" style={styles.empty}>
-      <View style={styles.disc}><Drawing name={drawing} size={88} /></View>
-      <Text kind="heading" align="center" role="heading" aria-level={2}>{title}</Text>
-      <Text colour="muted" align="center" style={styles.body}>{body}</Text>
+      <View style={styles.disc}>
+        <Drawing name={drawing} size={88} />
+      </View>
+      <Text kind="heading" align="center" role="heading" aria-level={2}>
+        {title}
+      </Text>
+      <Text colour="muted" align="center" style={styles.body}>
+        {body}
+      </Text>
       {action && <Button {...action} style={styles.action} />}
     </Column>
   );
@@ -36,7 +42,13 @@ export function Skeleton({rows = 3}: {rows?: number}) {
   const beat = useMotion(1, {from: 0, duration: 1400, loop: true});
   const opacity = beat.interpolate({inputRange: [0, 0.7, 1], outputRange: [1, 0.55, 1]});
   return (
-    <Animated.View role="progressbar" aria-label={useWords().t('common.loading')} aria-busy style={[styles.skeleton, {opacity}]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={useWords().t('common.loading')}
+      aria-busy
+      style={[styles.skeleton, {opacity}]}
+    >
       {Array.from({length: rows}, (_, row) => (
         <Card key={row}>
           <Row>
@@ -64,9 +76,23 @@ export function Loaded<T>({from: {data, error, retry}, rows, children}: LoadedPr
   const {t, explain} = useWords();
   const online = useOnline();
   if (data !== undefined) return children(data);
-  if (!online) return <EmptyState drawing="cloud" title={t('common.offline.title')} body={t('common.offline.body')} />;
+  if (!online)
+    return (
+      <EmptyState
+        drawing="cloud"
+        title={t('common.offline.title')}
+        body={t('common.offline.body')}
+      />
+    );
   if (!error) return <Skeleton rows={rows} />;
-  return <EmptyState drawing="cloud" title={t('common.failed.title')} body={explain(error)} action={{label: t('common.retry'), onPress: retry}} />;
+  return (
+    <EmptyState
+      drawing="cloud"
+      title={t('common.failed.title')}
+      body={explain(error)}
+      action={{label: t('common.retry'), onPress: retry}}
+    />
+  );
 }
 
 const useStyles = themed(({colours}) => ({

@@ -9,11 +9,14 @@ interface Props extends TextProps {
   grow?: boolean;
 }
 
+/** How far the phone's text size setting can enlarge type. */
+export const MAX_TEXT_SCALE = 1.6;
+
 export function Text({kind = 'body', colour = 'text', align, grow, style, ...rest}: Props) {
   const color = useTheme().colours[colour];
   return (
     <NativeText
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       {...rest}
       style={[kinds[kind], grow ? styles.grow : styles.shrink, {color, textAlign: align}, style]}
     />

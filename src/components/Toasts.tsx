@@ -1,6 +1,8 @@
+import {useEffect, useRef} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import Toast, {type ToastConfig} from 'react-native-toast-message';
+import Toast, {type ToastConfig, type ToastShowParams} from 'react-native-toast-message';
+import {useSpoken} from '../hooks/useSpoken';
 import {useWords} from '../hooks/useWords';
 import {platform} from '../platform/current';
 import {COLUMN, GUTTER, themed, type Tone} from '../theme';
@@ -21,6 +23,7 @@ export const showToast = (message: Message): void =>
 
 function ToastCard({title, body, icon = 'check', tone = 'success', onPress}: Message) {
   const styles = useStyles();
+  useSpoken([title, body].filter(Boolean).join('. '));
   function open() {
     Toast.hide();
     onPress?.();
@@ -36,8 +39,22 @@ function ToastCard({title, body, icon = 'check', tone = 'success', onPress}: Mes
 
 const config: ToastConfig = {card: ({props, isVisible}) => isVisible && <ToastCard {...props} />};
 
-/** Toasts sit under the header, so that they never cover Back. */
-export const Toasts = () => <Toast config={config} topOffset={useSafeAreaInsets().top + 64} />;
+/**
+ * Toasts sit under the header, so that they never cover Back. The app and each modal have their
+ * own place for them, and a modal that closes hands its toast on to the place below.
+ */
+export function Toasts() {
+  const showing = useRef<ToastShowParams>(undefined);
+  useEffect(() => () => showing.current && Toast.show(showing.current), []);
+  return (
+    <Toast
+      config={config}
+      topOffset={useSafeAreaInsets().top + 64}
+      onShow={toast => (showing.current = toast)}
+      onHide={() => (showing.current = undefined)}
+    />
+  );
+}
 
 /** Opens the share sheet, or copies where there is none and says so. */
 export function useShare(): (text: string) => Promise<void> {

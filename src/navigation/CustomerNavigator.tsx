@@ -18,7 +18,7 @@ import {RewardsScreen} from '../screens/customer/rewards/RewardsScreen';
 import {BookingScreen} from '../screens/customer/status/BookingScreen';
 import {accountScreens} from './accountScreens';
 import {chatScreens} from './chatScreens';
-import {Stack, STACK_OPTIONS} from './routes';
+import {Stack, STACK_OPTIONS, TAB_BACK} from './routes';
 import type {CustomerTabParams} from './routes/customer';
 
 const Tabs = createBottomTabNavigator<CustomerTabParams>();
@@ -27,7 +27,7 @@ function CustomerTabs() {
   const {t} = useWords();
   useOfflineCopy();
   return (
-    <Tabs.Navigator tabBar={floatingTabBar} backBehavior="fullHistory">
+    <Tabs.Navigator tabBar={floatingTabBar} backBehavior={TAB_BACK}>
       <Tabs.Screen
         name="Home"
         component={HomeScreen}

@@ -14,7 +14,7 @@ import {HoursScreen} from '../screens/pro/schedule/HoursScreen';
 import {ScheduleScreen} from '../screens/pro/schedule/ScheduleScreen';
 import {accountScreens} from './accountScreens';
 import {chatScreens} from './chatScreens';
-import {Stack, STACK_OPTIONS} from './routes';
+import {Stack, STACK_OPTIONS, TAB_BACK} from './routes';
 import type {ProTabParams} from './routes/pro';
 
 const Tabs = createBottomTabNavigator<ProTabParams>();
@@ -24,7 +24,7 @@ function ProTabs() {
   useOfflineCopy();
   useProOfflineCopy();
   return (
-    <Tabs.Navigator tabBar={floatingTabBar} backBehavior="fullHistory">
+    <Tabs.Navigator tabBar={floatingTabBar} backBehavior={TAB_BACK}>
       <Tabs.Screen
         name="Jobs"
         component={JobsScreen}

@@ -5,7 +5,7 @@ import {WelcomeScreen} from '../screens/auth/WelcomeScreen';
 import {LiveLayer} from '../screens/common/LiveLayer';
 import {StartScreen} from '../screens/common/StartScreen';
 import {useTheme} from '../theme';
-import {linkingFor, takeWaitingState, type Audience} from './linking';
+import {linkingFor, takeWaitingState, type Audience, type LaunchLink} from './linking';
 
 const NAVIGATORS = {
   signedOut: lazy(() => import('./AuthNavigator')),
@@ -16,9 +16,9 @@ const NAVIGATORS = {
 
 const DOCUMENT_TITLE = {formatter: () => 'Ginhawa'};
 
-function Navigation({audience}: {audience: Audience}) {
+function Navigation({audience, launchLink}: {audience: Audience; launchLink: LaunchLink}) {
   const {dark, colours} = useTheme();
-  const [linking] = useState(() => linkingFor(audience));
+  const [linking] = useState(() => linkingFor(audience, launchLink));
   const [initialState] = useState(() => takeWaitingState(audience));
   const base = dark ? DarkTheme : DefaultTheme;
   const Navigator = NAVIGATORS[audience];
@@ -27,6 +27,7 @@ function Navigation({audience}: {audience: Audience}) {
     <NavigationContainer
       linking={linking}
       initialState={initialState}
+      fallback={<StartScreen />}
       documentTitle={DOCUMENT_TITLE}
       theme={{...base, colors: {...base.colors, background: colours.background}}}
     >
@@ -39,7 +40,7 @@ function Navigation({audience}: {audience: Audience}) {
 }
 
 /** The account's role decides the first screen. */
-export function RootNavigator() {
+export function RootNavigator({launchLink}: {launchLink: LaunchLink}) {
   const account = useAccount();
   const user = account.data;
   if (user === undefined) return <StartScreen account={account} />;
@@ -49,7 +50,7 @@ export function RootNavigator() {
       {user?.name === '' ? (
         <WelcomeScreen />
       ) : (
-        <Navigation key={`${audience} ${user?.id}`} audience={audience} />
+        <Navigation key={`${audience} ${user?.id}`} audience={audience} launchLink={launchLink} />
       )}
     </UserContext>
   );

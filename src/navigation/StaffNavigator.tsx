@@ -12,7 +12,7 @@ import {TeamPane} from '../screens/staff/settings/TeamPane';
 import {deskLayout, paneLayout, SectionScreen} from '../screens/staff/shell/Desk';
 import {useDesk} from '../screens/staff/shell/Pane';
 import {accountScreens} from './accountScreens';
-import {Stack, STACK_OPTIONS} from './routes';
+import {Stack, STACK_OPTIONS, TAB_BACK} from './routes';
 import type {ConsoleTabParams} from './routes/staff';
 
 const Tabs = createBottomTabNavigator<ConsoleTabParams>();
@@ -21,7 +21,7 @@ function ConsoleTabs() {
   const {t} = useWords();
   const desk = useDesk();
   return (
-    <Tabs.Navigator tabBar={desk ? () => null : floatingTabBar} backBehavior="fullHistory">
+    <Tabs.Navigator tabBar={desk ? () => null : floatingTabBar} backBehavior={TAB_BACK}>
       <Tabs.Screen
         name="Attention"
         component={SectionScreen}

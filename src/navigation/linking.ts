@@ -1,4 +1,5 @@
 import {getStateFromPath, type LinkingOptions} from '@react-navigation/native';
+import {Linking, Platform} from 'react-native';
 import {plainCode} from '../../domain/codes';
 import {APP_SCHEME, referralPath} from '../../domain/links';
 import type {Role} from '../../domain/model/user';
@@ -17,7 +18,6 @@ const LINKS = {signedOut: AUTH_LINKS, customer: CUSTOMER_LINKS, pro: PRO_LINKS, 
 /** A link that was opened while signed out, and that leads behind the sign-in. */
 let waitingPath: string | null = null;
 let someoneEntered = false;
-let launched = false;
 
 const REFERRAL_LINK = new RegExp(`^/?${referralPath('([^/?#]+)')}`);
 
@@ -27,14 +27,23 @@ function keepForLater(path: string): void {
   else waitingPath = path;
 }
 
-export function linkingFor(audience: Audience): LinkingOptions<Params> {
-  // A phone keeps reporting the link that launched the app, and only the first navigator takes it.
-  const afterLaunch = launched && {getInitialURL: () => null};
-  launched = true;
+export type LaunchLink = () => Promise<string | null> | null;
+
+/** A phone repeats the link that started the app, also to the next user and after a crash on it. */
+export function launchLinkOnce(): LaunchLink {
+  let taken = false;
+  return () => {
+    if (taken) return null;
+    taken = true;
+    return Linking.getInitialURL();
+  };
+}
+
+export function linkingFor(audience: Audience, launchLink: LaunchLink): LinkingOptions<Params> {
   return {
-    ...afterLaunch,
     prefixes: [APP_SCHEME, platform().webUrl],
     config: LINKS[audience],
+    getInitialURL: launchLink,
     getStateFromPath(path, config) {
       const state = getStateFromPath(path, config);
       if (!state && audience === 'signedOut') keepForLater(path);
@@ -56,7 +65,7 @@ export function takeWaitingState(audience: Audience) {
   return path ? getStateFromPath(path, LINKS[audience]) : undefined;
 }
 
-/** The screen that someone signed out on is not a link for the next person to follow. */
+/** A browser's address still names the screen that someone signed out on. It is no link to follow. */
 export function forgetLastScreen(): void {
-  if (someoneEntered) waitingPath = null;
+  if (someoneEntered && Platform.OS === 'web') waitingPath = null;
 }

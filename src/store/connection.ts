@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import {onlineManager} from '@tanstack/react-query';
+import {focusManager, onlineManager} from '@tanstack/react-query';
 import {AppState} from 'react-native';
 import {create} from 'zustand';
 import {call} from '../services/api';
@@ -29,6 +29,7 @@ export function watchConnection(): () => void {
   let previous = AppState.currentState;
   const foreground = AppState.addEventListener('change', state => {
     if (previous === 'background' && state !== 'background') void catchUp();
+    focusManager.setFocused(state === 'active');
     previous = state;
   });
 

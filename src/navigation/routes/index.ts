@@ -3,6 +3,7 @@ import {
   createNativeStackNavigator,
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import {Platform} from 'react-native';
 import type {AccountParams} from './account';
 import type {AuthParams} from './auth';
 import type {ChatParams} from './chat';
@@ -26,6 +27,9 @@ export const Stack = createNativeStackNavigator<Params>();
 
 /** Each screen draws its own header. */
 export const STACK_OPTIONS = {headerShown: false};
+
+/** A browser's Back retraces every step. Android's goes to the first tab, and then leaves. */
+export const TAB_BACK = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
 
 type RootStack = typeof Stack;
 

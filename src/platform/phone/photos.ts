@@ -33,6 +33,9 @@ const encode = (original: ImageRef) => (size: Size, compress: number) =>
 /** Android's camera app needs no permission. On iOS the picker would open, black, without one. */
 const mayUseCamera = async () => Device.OS !== 'ios' || permissions.request({name: 'camera'});
 
+/** iOS's library answers while it is still sliding away, and until it has gone no sheet can close. */
+const LIBRARY_CLOSING_MS = 600;
+
 export const pickPhoto: Platform['pickPhoto'] = async (source, limits) => {
   if (source === 'camera' && !(await mayUseCamera())) return 'refused';
   const launch = source === 'camera' ? launchCamera : launchImageLibrary;
@@ -41,6 +44,9 @@ export const pickPhoto: Platform['pickPhoto'] = async (source, limits) => {
   if (errorCode === 'permission') return 'refused';
   const uri = assets?.[0]?.uri;
   if (!uri) return 'unreadable';
+  if (source === 'library' && Device.OS === 'ios') {
+    await new Promise<void>(closed => setTimeout(closed, LIBRARY_CLOSING_MS));
+  }
   try {
     // Measured after loading, which turns the photo upright.
     return await withImage(uri, null, image => shrinkPhoto(image, limits, encode(image)));

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {ScrollView, type TextInputKeyPressEvent} from 'react-native';
+import {Platform, ScrollView, type TextInputKeyPressEvent} from 'react-native';
 import {MAX_MESSAGE_LENGTH} from '../../../../domain/policy';
 import {
   Chip,
@@ -20,6 +20,8 @@ import {GUTTER, RADIUS, themed} from '../../../theme';
 
 const ONE_LINE = 50;
 const FIVE_LINES = 138;
+/** Given a height, iOS would stop reporting how tall the text is. */
+const GROWS_BY_ITSELF = Platform.OS !== 'web';
 
 export function Composer({bookingId, providerId}: {bookingId: string; providerId: string}) {
   const styles = useStyles();
@@ -84,6 +86,7 @@ export function Composer({bookingId, providerId}: {bookingId: string; providerId
         <Column grow>
           <Field
             multiline
+            scrollEnabled
             hideLabel
             label={t('chat.message')}
             placeholder={t('chat.message')}
@@ -91,7 +94,7 @@ export function Composer({bookingId, providerId}: {bookingId: string; providerId
             onChangeText={setDraft}
             onKeyPress={sendOnEnter}
             onContentSizeChange={({nativeEvent}) => setHeight(nativeEvent.contentSize.height)}
-            style={[styles.input, {height: draft ? height : ONE_LINE}]}
+            style={[styles.input, !GROWS_BY_ITSELF && {height: draft ? height : ONE_LINE}]}
           />
         </Column>
         <IconButton

@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {localityText} from '../../../../domain/model/address';
@@ -10,7 +9,6 @@ import {AddressList} from '../order/AddressChoice';
 /** Where the next booking is for, over the greeting. */
 export function AddressSwitch() {
   const {t} = useWords();
-  const focused = useIsFocused();
   const address = useChosenAddress().data;
   const [open, setOpen] = useState(false);
   function choose(id: string) {
@@ -26,7 +24,7 @@ export function AddressSwitch() {
         </Caption>
         <Icon name="chevron-down" size={16} />
       </Touchable>
-      {open && focused && (
+      {open && (
         <Sheet title={t('booking.address.title')} onClose={() => setOpen(false)}>
           <AddressList chosen={address} onChoose={choose} />
         </Sheet>

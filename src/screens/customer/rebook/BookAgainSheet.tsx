@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {questionsFor} from '../../../../domain/answers';
 import {canBeAsked} from '../../../../domain/matching';
@@ -25,9 +24,6 @@ export function BookAgainSheet({source, onClose}: {source: Booking; onClose: () 
   const offered = terms?.standing === 'retired' ? undefined : terms;
   const open = offered && canBeAsked(offered.standing) ? offered : undefined;
   const back = () => setPage(null);
-
-  // It steps aside, keeping its choices, while a new address is being added.
-  if (!useIsFocused()) return null;
 
   if (page === 'details') return <RebookDetailsSheet again={again} onClose={back} />;
   if (page === 'address') {

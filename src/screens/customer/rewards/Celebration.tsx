@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {Animated, StyleSheet, View} from 'react-native';
 import type {Discount} from '../../../../domain/model/customer';
 import {Button, Drawing, Sheet, Text} from '../../../components';
@@ -52,7 +51,7 @@ function Burst({reward, onClose}: {reward: Discount; onClose: () => void}) {
 /** Shown once for each loyalty discount earned. */
 export function Celebration() {
   const {reward, seen} = useNewReward();
-  return useIsFocused() && reward && <Burst reward={reward} onClose={seen} />;
+  return reward && <Burst reward={reward} onClose={seen} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 import {use, type ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
   Caption,
   Card,
@@ -49,10 +50,12 @@ function DeskPane({
 }: Props) {
   const styles = useStyles();
   const content = useContentStyle();
+  const {top} = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
       role={use(OpenRoute) ? undefined : 'main'}
       behavior="padding"
+      keyboardVerticalOffset={top}
       style={[styles.pane, !section && styles.detail]}
     >
       <Row style={styles.header}>
