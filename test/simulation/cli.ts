@@ -3,17 +3,12 @@ import {randomInt} from 'node:crypto';
 import {parseArgs} from 'node:util';
 import {SetupProblem} from '../../dev/stack/prerequisites';
 import {runProgram} from '../../dev/stack/program';
+import {wholeNumber} from '../support/options';
 import {startTestStack} from '../support/stack';
 import {hearLog} from './faults';
 import {simulate} from './simulate';
 
 const USAGE = 'Usage: npm run simulate -- [--seed S] [--bookings N] [--racing PERCENT]';
-
-function wholeNumber(name, text, min, max = 2 ** 31 - 1) {
-  const number = /^\d+([,_]\d{3})*$/.test(text) ? Number(text.replace(/\D/g, '')) : NaN;
-  if (number >= min && number <= max) return number;
-  throw new Error(`--${name} takes a whole number from ${min} to ${max}, not "${text}".`);
-}
 
 function readOptions() {
   try {

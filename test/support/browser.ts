@@ -29,7 +29,7 @@ function translator(lng) {
 }
 
 /** Shorthands on a page. Earlier screens stay in the document, hidden, so only what shows counts. */
-function withShorthands(page, language) {
+export function withShorthands(page, language) {
   const control = name =>
     ['radio', 'checkbox', 'tab', 'switch', 'link']
       .reduce((all, role) => all.or(page.getByRole(role, {name})), page.getByRole('button', {name}))
