@@ -4,6 +4,13 @@ import App from '../App';
 import type {Platform} from '../src/platform/types';
 import './page.css';
 
+// A script that failed to load, offline or after a new release, stays failed until a reload.
+addEventListener('vite:preloadError', () => {
+  const reload = () => navigator.onLine && location.reload();
+  addEventListener('online', reload);
+  addEventListener('click', reload, {capture: true});
+});
+
 export function renderPage(content: ReactNode): void {
   const root = document.getElementById('root');
   if (!root) throw new Error('The page has no #root.');

@@ -1,6 +1,8 @@
 import {Image, View} from 'react-native';
 import {useProCard} from '../hooks/useProCard';
+import {useWords} from '../hooks/useWords';
 import {RADIUS, themed} from '../theme';
+import {Icon} from './Icon';
 import {Text} from './Text';
 
 export const jpegSource = (data: string) => ({uri: `data:image/jpeg;base64,${data}`});
@@ -20,13 +22,21 @@ const initialsOf = (name: string) =>
 /** Always beside the person's name, so screen readers skip it. */
 export function Avatar({name, photo, size = 48}: Props & {photo?: string | null}) {
   const styles = useStyles();
+  const nameless = ['', useWords().t('common.formerUser')].includes(name);
   const box = {width: size, height: size};
   return (
     <View aria-hidden style={[styles.disc, box]}>
       {photo ? (
         <Image source={jpegSource(photo)} style={box} />
+      ) : nameless ? (
+        <Icon name="account" size={size * 0.6} colour="primary" />
       ) : (
-        <Text kind="strong" colour="primary" allowFontScaling={false} style={{fontSize: size * 0.36, lineHeight: size * 0.5}}>
+        <Text
+          kind="strong"
+          colour="primary"
+          allowFontScaling={false}
+          style={{fontSize: size * 0.36, lineHeight: size * 0.5}}
+        >
           {initialsOf(name)}
         </Text>
       )}
@@ -39,5 +49,11 @@ export const ProAvatar = ({id, ...rest}: Props & {id: string | null}) => (
 );
 
 const useStyles = themed(({colours}) => ({
-  disc: {alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: RADIUS.round, backgroundColor: colours.primaryTint},
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS.round,
+    backgroundColor: colours.primaryTint,
+  },
 }));

@@ -42,7 +42,7 @@ export function BookingsScreen() {
           <BookingCard booking={booking}>
             {booking.status === 'completed' && (
               <Row gap={8}>
-                {!booking.ratedAt && (
+                {!booking.ratedAt && !!booking.providerName && (
                   <Button
                     small
                     grow

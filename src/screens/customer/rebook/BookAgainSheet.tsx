@@ -20,7 +20,7 @@ export function BookAgainSheet({source, onClose}: {source: Booking; onClose: () 
   const again = useBookAgain(source, onClose);
   const card = useProCard(source.providerId).data;
   const terms = again.terms.data;
-  const {name, first} = useRebookWords(source, terms);
+  const {first} = useRebookWords(source, terms);
   const offered = terms?.standing === 'retired' ? undefined : terms;
   const open = offered && canBeAsked(offered.standing) ? offered : undefined;
   const back = () => setPage(null);
@@ -55,10 +55,10 @@ export function BookAgainSheet({source, onClose}: {source: Booking; onClose: () 
     );
   }
 
-  const title = t('rebook.title', {name: first});
+  const title = source.providerName ? t('rebook.title', {name: first}) : t('rebook.open');
   const header = (
     <Row gap={10}>
-      <ProAvatar id={source.providerId} name={name} size={52} />
+      <ProAvatar id={source.providerId} name={source.providerName ?? ''} size={52} />
       <Column grow>
         <Text kind="heading" role="heading" aria-level={2}>
           {title}

@@ -40,7 +40,7 @@ export function EndActions({booking}: {booking: Booking}) {
   if (!booking.completedAt) return <Button label={t('status.bookAfresh')} onPress={bookAfresh} />;
   return (
     <Row wrap gap={8}>
-      {canRate(booking, now) && (
+      {canRate(booking, now) && !!booking.providerName && (
         <Button
           grow
           look={rated ? 'neutral' : 'primary'}
