@@ -21,7 +21,26 @@ import search from '../assets/drawings/search.svg';
 import wallet from '../assets/drawings/wallet.svg';
 import {TILES} from '../theme';
 
-const DRAWINGS = {aircon, cleaning, hair, laundry, massage, nails, waxing, logo, bell, calendar, chat, cloud, cup, gift, heart, map, search, wallet};
+const DRAWINGS = {
+  aircon,
+  cleaning,
+  hair,
+  laundry,
+  massage,
+  nails,
+  waxing,
+  logo,
+  bell,
+  calendar,
+  chat,
+  cloud,
+  cup,
+  gift,
+  heart,
+  map,
+  search,
+  wallet,
+};
 
 export type DrawingName = keyof typeof DRAWINGS;
 
@@ -36,7 +55,12 @@ export const Drawing = memo(function Drawing({name, size}: {name: DrawingName; s
 
 /** A category's drawing on its own colour. */
 export const ArtTile = ({art, size = 48}: {art: Art; size?: number}) => (
-  <View style={[styles.tile, {width: size, height: size, borderRadius: size * 0.28, backgroundColor: TILES[art]}]}>
+  <View
+    style={[
+      styles.tile,
+      {width: size, height: size, borderRadius: size * 0.28, backgroundColor: TILES[art]},
+    ]}
+  >
     <Drawing name={art} size={size * 0.8} />
   </View>
 );

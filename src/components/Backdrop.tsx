@@ -48,7 +48,9 @@ export function WideBackdrop() {
   return (
     <View style={[styles.fill, styles.grounded]}>
       <Gradient from={colours.sky} to={colours.primaryTint} />
-      <View style={styles.distant}><Skyline width={width} /></View>
+      <View style={styles.distant}>
+        <Skyline width={width} />
+      </View>
     </View>
   );
 }

@@ -7,12 +7,22 @@ import {Icon, type IconName} from './Icon';
 import {Row} from './Layout';
 import {Text} from './Text';
 
-export function Badge({label, tone = 'primary', icon}: {label: string; tone?: Tone; icon?: IconName}) {
+export function Badge({
+  label,
+  tone = 'primary',
+  icon,
+}: {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}) {
   const backgroundColor = useTheme().colours[`${tone}Tint`];
   return (
     <Row gap={4} style={[styles.badge, {backgroundColor}]}>
       {icon && <Icon name={icon} size={14} colour={tone} />}
-      <Text kind="badge" colour={tone}>{label}</Text>
+      <Text kind="badge" colour={tone}>
+        {label}
+      </Text>
     </Row>
   );
 }

@@ -25,7 +25,11 @@ export function Card({tone, outlined, list, gap = list ? 0 : 12, onPress, style,
     {gap},
     style,
   ];
-  return onPress ? <Touchable {...rest} onPress={onPress} style={look} /> : <View {...rest} style={look} />;
+  return onPress ? (
+    <Touchable {...rest} onPress={onPress} style={look} />
+  ) : (
+    <View {...rest} style={look} />
+  );
 }
 
 const useStyles = themed(({colours, shadow}) => ({

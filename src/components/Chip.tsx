@@ -19,20 +19,48 @@ interface Props extends TouchableProps {
   grow?: boolean;
 }
 
-export function Chip({label, above, below, icon, selected, many, struck, grow, style, ...rest}: Props) {
+export function Chip({
+  label,
+  above,
+  below,
+  icon,
+  selected,
+  many,
+  struck,
+  grow,
+  style,
+  ...rest
+}: Props) {
   const styles = useStyles();
   const dimmed = !selected && (struck || rest.disabled);
   const colour = selected ? 'primary' : dimmed ? 'muted' : 'text';
-  const small = (text?: string) => text && <Text kind="caption" colour={colour} align="center">{text}</Text>;
+  const small = (text?: string) =>
+    text && (
+      <Text kind="caption" colour={colour} align="center">
+        {text}
+      </Text>
+    );
   return (
     <Touchable
       {...(selected !== undefined && {role: many ? 'checkbox' : 'radio', 'aria-checked': selected})}
       {...rest}
-      style={[styles.chip, grow && styles.grow, selected && styles.selected, dimmed && styles.dimmed, style]}>
+      style={[
+        styles.chip,
+        grow && styles.grow,
+        selected && styles.selected,
+        dimmed && styles.dimmed,
+        style,
+      ]}
+    >
       {small(above)}
       <Row gap={6} style={styles.line}>
         {icon && <Icon name={icon} size={18} colour={colour} />}
-        <Text kind={above || below ? 'strong' : 'label'} colour={colour} align="center" style={struck && styles.struck}>
+        <Text
+          kind={above || below ? 'strong' : 'label'}
+          colour={colour}
+          align="center"
+          style={struck && styles.struck}
+        >
           {label}
         </Text>
       </Row>
@@ -52,9 +80,22 @@ interface GroupProps {
 export function ChipGroup({label, many, columns, children}: GroupProps) {
   const styles = useStyles();
   return (
-    <Row role={many ? 'group' : 'radiogroup'} aria-label={label} wrap align="stretch" gap={columns ? 0 : 8} style={!!columns && styles.grid}>
+    <Row
+      role={many ? 'group' : 'radiogroup'}
+      aria-label={label}
+      wrap
+      align="stretch"
+      gap={columns ? 0 : 8}
+      style={!!columns && styles.grid}
+    >
       {columns
-        ? Children.map(children, chip => chip && <View style={[styles.cell, {width: `${100 / columns - 0.01}%`}]}>{chip}</View>)
+        ? Children.map(
+            children,
+            chip =>
+              chip && (
+                <View style={[styles.cell, {width: `${100 / columns - 0.01}%`}]}>{chip}</View>
+              ),
+          )
         : children}
     </Row>
   );

@@ -26,7 +26,12 @@ export function ConfirmSheet(props: Props & {onConfirm: () => unknown}) {
   const footer = (
     <>
       <Problem text={progress?.error} />
-      <Button label={confirm} look={danger ? 'danger' : 'primary'} busy={progress?.busy} onPress={onConfirm} />
+      <Button
+        label={confirm}
+        look={danger ? 'danger' : 'primary'}
+        busy={progress?.busy}
+        onPress={onConfirm}
+      />
       <Button label={dismiss ?? t('common.notNow')} look="neutral" onPress={onClose} />
     </>
   );
@@ -48,7 +53,15 @@ interface MessageProps extends Props {
 }
 
 /** A confirmation that needs a few words: a reason, or a message to staff. */
-export function MessageSheet({label, limit, text, onChangeText, onSend, children, ...sheet}: MessageProps) {
+export function MessageSheet({
+  label,
+  limit,
+  text,
+  onChangeText,
+  onSend,
+  children,
+  ...sheet
+}: MessageProps) {
   const {t} = useWords();
   const [tried, setTried] = useState(false);
   const words = text.trim();
@@ -59,7 +72,14 @@ export function MessageSheet({label, limit, text, onChangeText, onSend, children
   return (
     <ConfirmSheet {...sheet} onConfirm={send}>
       {children}
-      <Field multiline label={label} limit={limit} value={text} onChangeText={onChangeText} error={tried && !words ? t('common.writeSomething') : null} />
+      <Field
+        multiline
+        label={label}
+        limit={limit}
+        value={text}
+        onChangeText={onChangeText}
+        error={tried && !words ? t('common.writeSomething') : null}
+      />
     </ConfirmSheet>
   );
 }

@@ -17,7 +17,17 @@ export const Column = ({gap = 0, align, grow, style, ...rest}: Props) => (
 export function Row(props: Props & {wrap?: boolean; spread?: boolean}) {
   const {gap = 12, align = 'center', grow, wrap, spread, style, ...rest} = props;
   const options = [grow && styles.grow, wrap && styles.wrap, spread && styles.spread];
-  return <View {...rest} style={[styles.row, options, {columnGap: gap, rowGap: Math.min(gap, 8), alignItems: align}, style]} />;
+  return (
+    <View
+      {...rest}
+      style={[
+        styles.row,
+        options,
+        {columnGap: gap, rowGap: Math.min(gap, 8), alignItems: align},
+        style,
+      ]}
+    />
+  );
 }
 
 export const Divider = () => <View style={{height: 1, backgroundColor: useTheme().colours.line}} />;

@@ -31,10 +31,19 @@ export function Timeline({items}: {items: TimelineItem[]}) {
               {!last && <View style={[styles.rail, state === 'done' && styles.travelled]} />}
             </Column>
             <Column grow style={!last && styles.spaced}>
-              <Text kind={state === 'current' ? 'strong' : 'body'} colour={state === 'ahead' ? 'muted' : 'text'}>{label}</Text>
+              <Text
+                kind={state === 'current' ? 'strong' : 'body'}
+                colour={state === 'ahead' ? 'muted' : 'text'}
+              >
+                {label}
+              </Text>
               {!!detail && <Caption>{detail}</Caption>}
             </Column>
-            {!!time && <Caption align="right" style={styles.time}>{time}</Caption>}
+            {!!time && (
+              <Caption align="right" style={styles.time}>
+                {time}
+              </Caption>
+            )}
           </Row>
         );
       })}

@@ -24,7 +24,9 @@ export interface Action<Args extends unknown[]> extends Progress {
 }
 
 /** Something that a tap sets off. It needs a connection, and can't run twice at once. */
-export function useAction<Args extends unknown[]>(perform: (...args: Args) => Promise<unknown>): Action<Args> {
+export function useAction<Args extends unknown[]>(
+  perform: (...args: Args) => Promise<unknown>,
+): Action<Args> {
   const {explain} = useWords();
   const [{busy, error}, setState] = useState<{busy: boolean; error?: unknown}>({busy: false});
   const running = useRef(false);

@@ -35,10 +35,12 @@ export const useHealth = (booking: Booking) => useLive(feeds.healthFeed(booking.
 export const useRequestPhoto = (bookingId: string, photoId: string) =>
   useLive(feeds.requestPhotoFeed(bookingId, photoId));
 
-export const usePayments = (bookingId: string) => useLive(feeds.paymentsFeed(useUser().id, bookingId));
+export const usePayments = (bookingId: string) =>
+  useLive(feeds.paymentsFeed(useUser().id, bookingId));
 
 /** What this user has asked staff about a booking, with any answers. */
-export const useOwnCases = (bookingId: string) => useLive(feeds.ownCasesFeed(useUser().id, bookingId));
+export const useOwnCases = (bookingId: string) =>
+  useLive(feeds.ownCasesFeed(useUser().id, bookingId));
 
 /**
  * Keeps the address and door code of every open booking on the device, whether or not its screen

@@ -48,7 +48,8 @@ export function usePaged<T>(feedOf: (count: number) => Feed<T[]>, first = PAGE_S
   return {
     ...rest,
     data: data ?? page?.shown,
-    loadMore: data?.length === count ? () => setGrown({listKey, count: count * 2, shown: data}) : null,
+    loadMore:
+      data?.length === count ? () => setGrown({listKey, count: count * 2, shown: data}) : null,
   };
 }
 

@@ -13,7 +13,10 @@ interface Motion {
 }
 
 /** A value, for opacity and transforms, that eases to `target`, or jumps if motion is reduced. */
-export function useMotion(target: number, {from = target, duration = 220, loop = false}: Motion = {}) {
+export function useMotion(
+  target: number,
+  {from = target, duration = 220, loop = false}: Motion = {},
+) {
   const reduced = useReducedMotion();
   const [value] = useState(() => new Animated.Value(reduced ? target : from));
 

@@ -14,14 +14,20 @@ export async function call<S extends Subject, A extends ActionName<S>>(
   input: Input<S, A>,
 ): Promise<Output<S, A>> {
   const {functions} = platform().firebase;
-  const callable = httpsCallable<unknown, Reply<Output<S, A>>>(functions, subject, {timeout: TIMEOUT});
+  const callable = httpsCallable<unknown, Reply<Output<S, A>>>(functions, subject, {
+    timeout: TIMEOUT,
+  });
   try {
     const {data} = await callable({action, input});
     syncClock(data.now);
     return data.result;
   } catch (error) {
     if (!(error instanceof FunctionsError && error.details)) throw error;
-    const {code, params, now} = error.details as {code: RefusalCode; params: RefusalParams; now: number};
+    const {code, params, now} = error.details as {
+      code: RefusalCode;
+      params: RefusalParams;
+      now: number;
+    };
     syncClock(now);
     throw new Refusal(code, params);
   }

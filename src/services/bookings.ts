@@ -48,10 +48,18 @@ export const requestPhotoFeed = (bookingId: string, photoId: string) =>
 
 export const paymentsFeed = (uid: string, bookingId: string) =>
   listFeed<Payment>(`paymentsOf/${bookingId}`, () =>
-    query(collection(db(), 'payments'), where('customerId', '==', uid), where('bookingId', '==', bookingId)),
+    query(
+      collection(db(), 'payments'),
+      where('customerId', '==', uid),
+      where('bookingId', '==', bookingId),
+    ),
   );
 
 export const ownCasesFeed = (uid: string, bookingId: string) =>
   listFeed<Case>(`ownCases/${bookingId}`, () =>
-    query(collection(db(), 'cases'), where('raisedBy', '==', uid), where('bookingId', '==', bookingId)),
+    query(
+      collection(db(), 'cases'),
+      where('raisedBy', '==', uid),
+      where('bookingId', '==', bookingId),
+    ),
   );

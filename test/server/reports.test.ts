@@ -5,16 +5,14 @@ const world = freshWorld();
 let bea, liza, bookingId;
 
 const addMessage = (id, fields = {}) =>
-  world.db
-    .doc(chatPaths.message(bookingId, id))
-    .set({
-      id,
-      senderId: 'liza',
-      providerId: 'liza',
-      kind: 'text',
-      text: 'Pay me in cash',
-      ...fields,
-    });
+  world.db.doc(chatPaths.message(bookingId, id)).set({
+    id,
+    senderId: 'liza',
+    providerId: 'liza',
+    kind: 'text',
+    text: 'Pay me in cash',
+    ...fields,
+  });
 const report = (person, messageId) => person.call('chat', 'report', {bookingId, messageId});
 
 beforeEach(async () => {

@@ -16,5 +16,24 @@ import rewards from './rewards.json';
 import staff from './staff.json';
 import status from './status.json';
 
-export default {account, address, auth, booking, chat, common, pro, rebook, rewards, staff, status,
-refusals: {...commonRefusals, ...accountsRefusals, ...bookingsRefusals, ...rewardsRefusals, ...chatRefusals, ...staffRefusals}};
+export default {
+  account,
+  address,
+  auth,
+  booking,
+  chat,
+  common,
+  pro,
+  rebook,
+  rewards,
+  staff,
+  status,
+  refusals: {
+    ...commonRefusals,
+    ...accountsRefusals,
+    ...bookingsRefusals,
+    ...rewardsRefusals,
+    ...chatRefusals,
+    ...staffRefusals,
+  },
+};
