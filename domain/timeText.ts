@@ -1,7 +1,7 @@
 import {TZDate} from '@date-fns/tz';
 import {lightFormat} from 'date-fns/lightFormat';
 import type {Language} from './language';
-import {addDays, dayOf, MANILA_ZONE, SECOND, weekdayOf, type Day} from './time';
+import {addDays, dayOf, MANILA_ZONE, MINUTE, SECOND, startOf, weekdayOf, type Day} from './time';
 
 // date-fns has no Filipino locale, so the names are ours.
 const NAMES = {
@@ -50,6 +50,8 @@ export function timeText(language: Language) {
     dateWithYear: (value: Day) => `${date(value)} ${value.slice(0, 4)}`,
     /** "7:00 PM" */
     time,
+    /** The same, for minutes since midnight. */
+    clock: (minute: number) => time(startOf(dayOf(0)) + minute * MINUTE),
     /** "Sat, 9 Jan", or "Today" and its neighbours when `now` is given. */
     day,
     /** "Sat, 9 Jan · 7:00 PM" */

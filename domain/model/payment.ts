@@ -19,7 +19,6 @@ const refundSchema = z.object({
   reason: z.string().nullable(),
   at: instantSchema,
 });
-export type Refund = z.infer<typeof refundSchema>;
 
 /** One attempt to pay one amount due. */
 export const paymentSchema = z.object({

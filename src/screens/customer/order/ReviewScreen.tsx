@@ -11,7 +11,7 @@ import {useOrderCheck} from '../../../hooks/useOrderCheck';
 import {useWords} from '../../../hooks/useWords';
 import type {RouteProps} from '../../../navigation/routes';
 import {lastMethod} from '../../../store/drafts';
-import {Bill} from './Bill';
+import {Bill} from '../../common/Bill';
 import {MethodList} from './Methods';
 import {OrderStep, type StepProps} from './OrderStep';
 import {SubmitButton} from './SubmitButton';

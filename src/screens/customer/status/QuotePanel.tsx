@@ -17,7 +17,7 @@ import {
 import {useCall} from '../../../hooks/useAction';
 import {usePaying} from '../../../hooks/useCheckout';
 import {useWords} from '../../../hooks/useWords';
-import {Bill} from '../order/Bill';
+import {Bill} from '../../common/Bill';
 import {MethodLine} from '../order/Methods';
 import {Headline} from './Headline';
 

@@ -4,7 +4,7 @@ import {formatPesos} from '../../../../domain/money';
 import {Card, Divider, Fact, Notice, Section} from '../../../components';
 import {usePayments} from '../../../hooks/useBookings';
 import {useWords} from '../../../hooks/useWords';
-import {Bill} from '../order/Bill';
+import {Bill} from '../../common/Bill';
 
 const REFUND_TONES = {done: 'success', pending: 'primary', failed: 'warning'} as const;
 

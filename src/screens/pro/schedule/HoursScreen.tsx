@@ -21,7 +21,7 @@ import {useWords} from '../../../hooks/useWords';
 import {TapGuard} from '../TapGuard';
 import {DaysOffSheet} from './DaysOffSheet';
 import {JobsStay} from './JobsStay';
-import {clockText, kindOfShift, ShiftSheet} from './ShiftSheet';
+import {kindOfShift, ShiftSheet} from './ShiftSheet';
 
 const DISTANCES = [3, 5, 10, 15, 25];
 
@@ -71,7 +71,7 @@ function Hours({pro}: {pro: Provider}) {
   function shiftText(shift: Shift | null = null) {
     const kind = kindOfShift(shift);
     return shift && kind === 'part'
-      ? t('common.span', {from: clockText(words, shift.from), to: clockText(words, shift.to)})
+      ? t('common.span', {from: words.when.clock(shift.from), to: words.when.clock(shift.to)})
       : t(`pro.hours.kind.${kind}`);
   }
 

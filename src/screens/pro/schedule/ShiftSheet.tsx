@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import type {Provider, Shift} from '../../../../domain/model/provider';
 import {SLOT_MINUTES} from '../../../../domain/policy';
-import {DAY, dayOf, MINUTE, startOf, weekdayOf, type Day} from '../../../../domain/time';
+import {DAY, MINUTE, weekdayOf, type Day} from '../../../../domain/time';
 import {CheckRow, Chip, ChipGroup, Section, Sheet, Strip} from '../../../components';
 import {useSaveSettings} from '../../../hooks/usePro';
-import {useWords, type Words} from '../../../hooks/useWords';
+import {useWords} from '../../../hooks/useWords';
 import {SaveButton} from '../SaveButton';
 import {JobsStay} from './JobsStay';
 
@@ -18,9 +18,6 @@ export function kindOfShift(shift: Shift | null): (typeof KINDS)[number] {
   if (!shift) return 'off';
   return shift.to - shift.from === MIDNIGHT ? 'all' : 'part';
 }
-
-export const clockText = ({when}: Words, minute: number): string =>
-  when.time(startOf(dayOf(0)) + minute * MINUTE);
 
 interface TimesProps {
   label: string;
@@ -37,7 +34,7 @@ function Times({label, minutes, chosen, onPick}: TimesProps) {
         {minute => (
           <Chip
             grow
-            label={clockText(words, minute)}
+            label={words.when.clock(minute)}
             selected={minute === chosen}
             onPress={() => onPick(minute)}
           />

@@ -17,7 +17,7 @@ import {
 } from '../../../components';
 import {useCall} from '../../../hooks/useAction';
 import {useWords} from '../../../hooks/useWords';
-import {Bill} from '../../customer/order/Bill';
+import {Bill} from '../../common/Bill';
 import {joined} from '../shell/Item';
 import {Part} from '../shell/Pane';
 import {RefundButton} from './Settlement';

@@ -1,9 +1,9 @@
 import {CATEGORY_LISTS} from '../../../../domain/console/categoryChecks';
 import {ARTS} from '../../../../domain/model/catalogue';
 import {SLOT_MINUTES} from '../../../../domain/policy';
-import {DAY, MINUTE, startOf} from '../../../../domain/time';
+import {DAY, MINUTE} from '../../../../domain/time';
 import {ArtTile, ChipGroup, Notice, Touchable} from '../../../components';
-import {useWords, type Words} from '../../../hooks/useWords';
+import {useWords} from '../../../hooks/useWords';
 import {themed} from '../../../theme';
 import {Stepper} from '../shell/controls';
 import {Labelled, Pair, SwitchField, useField, WholeField, WordingField} from './fields';
@@ -47,9 +47,6 @@ export function Basics() {
   );
 }
 
-export const timeOfDay = ({when}: Words, minute: number): string =>
-  when.time(startOf('2000-01-01') + minute * MINUTE);
-
 function TimeField({field}: {field: string}) {
   const {label, value, onChangeText} = useField(field);
   const minute = Number(value);
@@ -58,7 +55,7 @@ function TimeField({field}: {field: string}) {
     <Labelled field={field}>
       <Stepper
         label={label}
-        value={timeOfDay(useWords(), minute)}
+        value={useWords().when.clock(minute)}
         onEarlier={minute > 0 && move(-SLOT_MINUTES)}
         onLater={minute < DAY / MINUTE && move(SLOT_MINUTES)}
       />

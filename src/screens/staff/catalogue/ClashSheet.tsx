@@ -4,7 +4,6 @@ import {artSchema} from '../../../../domain/model/catalogue';
 import {Button, Card, Fact, Sheet, Text} from '../../../components';
 import {useWords, type Words} from '../../../hooks/useWords';
 import {joined} from '../shell/Item';
-import {timeOfDay} from './Basics';
 import {labelOf, useEditing} from './fields';
 import {partName} from './PartList';
 
@@ -21,7 +20,7 @@ function valueOf(words: Words, form: Form, field: string): string {
       return t(`staff.drawings.${artSchema.parse(value)}`);
     case 'firstStart':
     case 'latestEnd':
-      return timeOfDay(words, Number(value));
+      return words.when.clock(Number(value));
     case 'groupId':
       return namesIn('groups');
     case 'defaultVariantId':

@@ -1,8 +1,8 @@
-import type {Booking, Price} from '../../../../domain/model/booking';
-import {formatPesos} from '../../../../domain/money';
-import {awaitsFinalPrice} from '../../../../domain/pricing';
-import {Caption, Column, Divider, Fact} from '../../../components';
-import {useWords} from '../../../hooks/useWords';
+import type {Booking, Price} from '../../../domain/model/booking';
+import {formatPesos} from '../../../domain/money';
+import {awaitsFinalPrice} from '../../../domain/pricing';
+import {Caption, Column, Divider, Fact} from '../../components';
+import {useWords} from '../../hooks/useWords';
 
 type Priced = Price & Pick<Booking, 'service' | 'appliedDiscount'>;
 
