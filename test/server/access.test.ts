@@ -2,7 +2,7 @@ import {api} from '../../domain/api';
 import {historyOf} from '../../domain/console/history';
 import {sharedScene} from './access/scene';
 import {ACCOUNTS, CALLERS} from './access/story';
-import {REQUESTS} from './access/table';
+import {NEED_CHANGE_NOTHING, REQUESTS} from './access/table';
 
 const {world, story, call, undo} = sharedScene();
 
@@ -25,6 +25,8 @@ test.each(REQUESTS)(
         ? {answer: 'done'}
         : {answer: reasons[caller] ?? turnedAway, effects: []};
       expect(outcome).toMatchObject({caller, failures: [], ...expected});
+      if (answer === 'done' && !NEED_CHANGE_NOTHING.includes(name))
+        expect(outcome.effects).not.toEqual([]);
     }
   },
 );

@@ -1,4 +1,5 @@
 /** A marketplace in which every action has something to act on, on Monday at 09:30. */
+import {CALL_RENEWAL} from '../../../domain/model/call';
 import {chatPaths} from '../../../domain/model/chat';
 import {at} from '../../support/world';
 
@@ -63,7 +64,7 @@ async function addConversation({db, as, get}, bookingId) {
   // A second ring ends the first call, which is put back so that there is one of each kind.
   const answered = await get('calls/answered');
   await as('owner').call('chat', 'ring', {bookingId, callId: 'ringing'});
-  await db.doc('calls/answered').set(answered);
+  await db.doc('calls/answered').set({...answered, dueAt: answered.dueAt - CALL_RENEWAL});
 }
 
 async function sendCodes(world) {

@@ -108,3 +108,10 @@ export const REQUESTS = [
   ['staff.refund',             STAFF, s => ({bookingId: s.completed, paymentId: s.paymentId, requestId: 'fresh', amount: 300_00, ...settling})],
   ['staff.retryMoney',         STAFF, s => ({bookingId: s.completed})],
 ].map(([name, may, inputFor, reasons = {}]) => ({name, may, inputFor, reasons}));
+
+/** Any other action that leaves no trace has not really succeeded. */
+export const NEED_CHANGE_NOTHING = [
+  ...['accounts.hello', 'accounts.enter', 'bookings.takenSlots', 'bookings.proTimes'],
+  ...['places.search', 'places.describe', 'staff.findBookings', 'staff.findPros'],
+  ...['staff.weekTotals', 'staff.payoutsCsv', 'staff.overview', 'staff.candidates'],
+];
