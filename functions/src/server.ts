@@ -12,6 +12,7 @@ import {chatHandlers} from './chat/handlers';
 import type {Caller, Context} from './core/context';
 import type {Ports, WebhookHeaders} from './core/ports';
 import {route, type AllHandlers} from './core/router';
+import {createTurns} from './core/turns';
 import {settlePayment, takeWebhook} from './payments/settle';
 import {placeHandlers} from './places/handlers';
 import {rewardHandlers} from './rewards/handlers';
@@ -36,11 +37,13 @@ const tasks: Context['tasks'] = {
 
 /** The whole server as plain functions, with no Cloud Functions around it. */
 export function createServer(app: App, ports: Ports) {
+  const takeTurn = createTurns();
   const context = async (): Promise<Context> => ({
     db: getFirestore(app),
     auth: getAuth(app),
     ports,
     tasks,
+    takeTurn,
     now: await ports.clock.now(),
   });
 

@@ -1,4 +1,5 @@
 import {attempt} from '../../dev/sample/jobs';
+import {createServer} from '../../functions/src/server';
 import {freshWorld} from '../support/serverWorld';
 import {at} from '../support/world';
 
@@ -111,12 +112,44 @@ test('an unmatched booking can take another time and be paid again, or lapses at
   expect(await world.openCases()).toEqual([]);
 });
 
-test('two bookings matched at the same instant never share the one pro', async () => {
+test('bookings paid at the same instant take the best pros, at one try each', async () => {
+  const ids = ['a', 'b', 'c', 'd', 'e', 'f', 'g', 'h'];
+  await Promise.all(ids.map((id, place) => world.pro(id, {rating: [5, 50 - place]})));
+  const pages = [];
+  while (pages.length < 7) pages.push(await world.submit(bea));
+
+  const transactions = jest.spyOn(world.db, 'runTransaction');
+  await Promise.all(pages.map(page => world.checkOut(page)));
+  const offered = await Promise.all(pages.map(({bookingId}) => offeredTo(bookingId)));
+  expect(offered.sort()).toEqual(ids.slice(0, 7));
+  // One records the payment, and one makes the offer.
+  expect(transactions).toHaveBeenCalledTimes(2 * 7);
+});
+
+test("one offer's slow alert doesn't hold up the next booking's search", async () => {
+  await Promise.all([world.pro('liza', {rating: [5, 9]}), world.pro('rosa')]);
+  const sending = new Promise(begun =>
+    jest.spyOn(world.ports.mail, 'send').mockImplementationOnce(() => new Promise(begun)),
+  );
+  const first = world.book(bea);
+  const finishSending = await sending;
+  expect(await offeredTo(await world.book(bea))).toBe('rosa');
+  finishSending();
+  expect(await offeredTo(await first)).toBe('liza');
+});
+
+test('two bookings matched at the same instant, on two instances, never share the one pro', async () => {
   const [ana] = await Promise.all([world.customer('ana'), world.pro()]);
   const pages = await Promise.all(
     [bea, ana].map(customer => world.submit(customer, {method: 'card'})),
   );
+  world.faults.holdWebhook = () => true;
   await Promise.all(pages.map(page => world.checkOut(page)));
+  await Promise.all(
+    world.webhooks.map(({body, headers}) =>
+      createServer(world.app, world.ports).webhook(Buffer.from(body), headers),
+    ),
+  );
 
   const offers = await world.offersTo('liza');
   expect(offers).toHaveLength(1);

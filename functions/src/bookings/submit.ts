@@ -17,7 +17,7 @@ export async function submit(
   // The id follows from the request's, so a repeated request finds its own booking.
   const id = digest(user.id, order.requestId);
 
-  const booking = await transact(context, async ({records, load, loadQuery}) => {
+  const {booking, payment} = await transact(context, async ({records, load, loadQuery}) => {
     const source = order.rebookOf ? [paths.booking(order.rebookOf)] : [];
     await load(
       paths.booking(id),
@@ -27,7 +27,7 @@ export async function submit(
       ...source,
     );
     const earlier = records.find(paths.booking(id));
-    if (earlier) return earlier;
+    if (earlier) return {booking: earlier};
 
     const [discounts] = await Promise.all([
       loadQuery<Discount>(
@@ -38,11 +38,13 @@ export async function submit(
       ),
       load(...source.flatMap(path => records.find(path)?.providerId ?? []).map(paths.provider)),
     ]);
-    return submitBooking(records, {id, user, discounts}, order);
+    const made = submitBooking(records, {id, user, discounts}, order);
+    const [attempt] = made.paymentIds.map(paths.payment);
+    return {booking: made, payment: attempt ? records.get(attempt) : undefined};
   });
 
   await followUp(context, booking);
   // The booking stands if the gateway is down: its own screen offers to pay again.
-  const checkoutUrl = await openCheckout(context, booking, order).catch(() => null);
+  const checkoutUrl = await openCheckout(context, booking, order, payment).catch(() => null);
   return {bookingId: id, checkoutUrl};
 }

@@ -1,17 +1,17 @@
 import {dueTimer, type Timer} from '../../../domain/lifecycle/deadlines';
-import {SERVER, type Actor, type BookingEvent} from '../../../domain/lifecycle/events';
+import type {Actor, BookingEvent} from '../../../domain/lifecycle/events';
 import type {Booking} from '../../../domain/model/booking';
 import type {Context} from '../core/context';
 import {logFailure} from '../core/log';
 import {offerToBest} from '../matching/search';
 import {lookUpAttempts} from '../payments/gateway';
-import {commitEvent} from './lifecycle';
+import {commitEvent, commitTimer} from './lifecycle';
 
 async function fire(context: Context, booking: Booking, timer: Timer): Promise<Booking> {
   if (timer === 'match') return offerToBest(context, booking);
   // The customer may have paid in time, with the webhook lost.
   if (timer === 'paymentLapsed') await lookUpAttempts(context, booking);
-  return commitEvent(context, booking.id, SERVER, {type: timer});
+  return commitTimer(context, booking, {type: timer});
 }
 
 /** Fires a booking's due timers until none is left. */

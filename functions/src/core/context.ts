@@ -5,6 +5,7 @@ import type {Action, OutputOf} from '../../../domain/api/action';
 import type {User} from '../../../domain/model/user';
 import type {Task, Work} from '../../../domain/model/work';
 import type {Ports} from './ports';
+import type {TakeTurn} from './turns';
 
 /** `standing` means that a transaction will remove the task when it is no longer owed. */
 export type TaskHandler<K extends Task['kind']> = (
@@ -17,6 +18,9 @@ export interface Context {
   auth: Auth;
   ports: Ports;
   tasks: {[K in Task['kind']]: TaskHandler<K>};
+  takeTurn: TakeTurn;
+  /** Told when a transaction has committed, before its outside work begins. */
+  onCommit?: () => void;
   now: number;
 }
 

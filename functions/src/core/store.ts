@@ -67,6 +67,7 @@ export async function transact<T>(context: Context, body: (unit: Unit) => Promis
     }
     return {result: value, owed: records.owed};
   });
+  context.onCommit?.();
   await Promise.all(owed.map(work => doWork(context, work)));
   return result;
 }

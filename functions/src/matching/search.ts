@@ -1,11 +1,10 @@
 import type {Query} from 'firebase-admin/firestore';
-import {SERVER} from '../../../domain/lifecycle/events';
 import {jobOf, obstaclesOf, ranked, type Job} from '../../../domain/matching';
 import type {Booking} from '../../../domain/model/booking';
 import type {Provider} from '../../../domain/model/provider';
 import {paths} from '../../../domain/paths';
 import {Refusal} from '../../../domain/refusal';
-import {commitEvent} from '../bookings/lifecycle';
+import {commitTimer} from '../bookings/lifecycle';
 import type {Context} from '../core/context';
 import {readAll} from '../core/store';
 
@@ -38,7 +37,7 @@ async function* candidateIds(context: Context, booking: Booking): AsyncGenerator
 
   let {docs} = firstPage;
   let tied: Provider[] = [];
-  for (;;) {
+  for (let seen = size; ; seen += size) {
     const pros = docs.map(doc => doc.data() as Provider);
     const eligible = ranked([...tied, ...pros.filter(fits)], job.point);
     // The next page may hold a nearer pro with the same score as this page's last.
@@ -47,14 +46,14 @@ async function* candidateIds(context: Context, booking: Booking): AsyncGenerator
     if (cutScore === undefined) return;
 
     tied = eligible.filter(({score}) => score === cutScore);
-    size *= 2;
+    size = seen;
     ({docs} = await byScore.startAfter(docs.at(-1)).limit(size).get());
   }
 }
 
-export async function offerToBest(context: Context, booking: Booking): Promise<Booking> {
+async function offerDownTheRanking(context: Context, booking: Booking): Promise<Booking> {
   const match = (providerId: string | null) =>
-    commitEvent(context, booking.id, SERVER, {type: 'match', providerId});
+    commitTimer(context, booking, {type: 'match', providerId});
 
   for await (const providerId of candidateIds(context, booking)) {
     try {
@@ -64,4 +63,13 @@ export async function offerToBest(context: Context, booking: Booking): Promise<B
     }
   }
   return match(null);
+}
+
+/**
+ * Searches at the same moment would all try the best pro, and then all try the next. So on each
+ * instance those of a category take turns. Between instances, the transaction decides.
+ */
+export async function offerToBest(context: Context, booking: Booking): Promise<Booking> {
+  const endTurn = await context.takeTurn(booking.service.categoryId);
+  return offerDownTheRanking({...context, onCommit: endTurn}, booking).finally(endTurn);
 }

@@ -18,17 +18,24 @@ type Answer = Events['gatewayAnswered'];
 export const gatewayOf = ({ports}: Context): PaymentService => ports.payments ?? refuse('notSetUp');
 
 export const recordAnswer = (context: Context, answer: Answer): Promise<Booking> =>
-  commitEvent(context, bookingIdOf(answer.paymentId), SERVER, {type: 'gatewayAnswered', ...answer});
+  commitEvent(
+    context,
+    bookingIdOf(answer.paymentId),
+    SERVER,
+    {type: 'gatewayAnswered', ...answer},
+    [paths.payment(answer.paymentId)],
+  );
 
 /** The page for a request's attempt, or null unless that attempt can pay what is now due. */
 export async function openCheckout(
   context: Context,
   booking: Booking,
   request: {requestId: string; returnTo: 'web' | 'app'},
+  justMade?: Payment,
 ): Promise<string | null> {
   const paymentId = paymentIdOf(booking.id, request.requestId);
   // A repeated request can name an attempt that is over, and whose page nothing would watch.
-  const payment = booking.due && (await read(context, paths.payment(paymentId)));
+  const payment = booking.due && (justMade ?? (await read(context, paths.payment(paymentId))));
   if (payment?.status !== 'pending' || payment.dueId !== booking.due?.id) return null;
   const home = (request.returnTo === 'web' && context.ports.webUrl) || APP_SCHEME;
   try {
