@@ -23,6 +23,8 @@ async function signInFromAddress() {
 }
 
 await Promise.allSettled([signInFromAddress(), tool('clock').then(syncClock)]);
+// Tabs share the device's storage, where the last sign-in may be another tab's.
+await platform.firebase.auth.authStateReady();
 mount({...platform, push});
 
 if (!localStorage.getItem('hideDevPanel')) (await import('./panel/Panel')).showPanel();

@@ -6,12 +6,27 @@ import {paths} from '../../domain/paths';
 import {platform} from '../platform/current';
 import {call} from './api';
 import {db, docFeed} from './feed';
-import {readSaved, save} from './storage';
+import {DEVICE, readSaved, save} from './storage';
 
 export const auth = () => platform().firebase.auth;
 
-export const watchSignIn = (listener: (uid: string | null) => void): (() => void) =>
-  onAuthStateChanged(auth(), user => listener(user?.uid ?? null));
+/**
+ * At a start, Firebase asks its server before it says who is signed in, which on a weak signal can
+ * take a minute. Until it has said, it is whoever was signed in last.
+ */
+export function watchSignIn(listener: (uid: string | null) => void): () => void {
+  let told: string | null | undefined;
+  const tell = (uid: string | null) => uid !== told && listener((told = uid));
+
+  void readSaved(DEVICE, 'signedIn').then(
+    last => told === undefined && typeof last === 'string' && tell(last),
+  );
+  return onAuthStateChanged(auth(), user => {
+    const uid = user?.uid ?? null;
+    save(DEVICE, 'signedIn', uid).catch(platform().reportCrash);
+    tell(uid);
+  });
+}
 
 /** Makes sure that the account exists, and that the token carries its role. */
 export async function enter(uid: string, language: Language): Promise<Role> {
