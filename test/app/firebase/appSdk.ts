@@ -63,8 +63,8 @@ export const httpsCallable = (_functions, subject) => async request => {
 };
 
 export const doc = (_parent, path) => (path ? {path} : {id: randomUUID()});
-export const collection = (_db, ...steps) => steps.join('/');
-export const query = (path, ...constraints) => ({path, constraints});
+export const collection = (_db, ...steps) => ({path: steps.join('/'), constraints: []});
+export const query = ({path}, ...constraints) => ({path, constraints});
 export const setDoc = async ({path}, data) => write(path, data);
 export const updateDoc = async ({path}, fields) => update(path, fields);
 export const writeBatch = () => ({set: setDoc, commit: async () => {}});
