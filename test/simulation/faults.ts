@@ -2,6 +2,7 @@
 import fc from 'fast-check';
 import {AsyncLocalStorage} from 'node:async_hooks';
 import {Refusal} from '../../domain/refusal';
+import {createServer} from '../../functions/src/server';
 import {createServerWorld, Outage} from '../support/serverWorld';
 
 /** How often each fault strikes. Marketplaces differ, from fair to stormy. */
@@ -73,6 +74,13 @@ export function faultyWorld(dice, report) {
     stayAlive();
     return result;
   };
+
+  // Within one instance searches take turns, which would hide the races between instances.
+  const instances = [1, 2, 3].map(() => createServer(world.app, world.ports));
+  let served = 0;
+  for (const way of ['call', 'webhook', 'runDue']) {
+    world.server[way] = (...input) => instances[served++ % instances.length][way](...input);
+  }
 
   // The gateway swallows what its webhooks meet, so they are requests of their own.
   const takeWebhook = world.server.webhook;
