@@ -1,8 +1,9 @@
-import {DAY, dayOf, minuteOfDay, weekdayOf} from './time';
+import {DAY, MINUTE, minuteOfDay} from './time';
 
 const WEEK_MINUTES = 7 * 24 * 60;
 
-const minuteOfWeek = (at: number) => weekdayOf(dayOf(at)) * 24 * 60 + minuteOfDay(at);
+/** These are only compared, so it doesn't matter when the week begins. */
+const minuteOfWeek = (at: number) => (at / MINUTE) % WEEK_MINUTES;
 
 /** The most frequent weekday and time among past starts; the latest wins a tie. */
 function usualStart(starts: number[]): number | undefined {

@@ -23,14 +23,18 @@ export const citiesNear = (point: Point): string[] =>
     .sort((a, b) => a.metres - b.metres)
     .map(({name}) => name);
 
+function zoneOf(point: Point): PinLocation['zone'] {
+  if (metresToBorder(point, AREA_SHAPE) <= EDGE_METRES) return 'edge';
+  return holds(AREA_SHAPE, point) ? 'inside' : 'outside';
+}
+
 export function locatePin(point: Point): PinLocation {
-  const atEdge = metresToBorder(point, AREA_SHAPE) <= EDGE_METRES;
-  if (!holds(AREA_SHAPE, point)) return {zone: atEdge ? 'edge' : 'outside'};
-  return {zone: atEdge ? 'edge' : 'inside', city: citiesNear(point)[0]};
+  const zone = zoneOf(point);
+  return holds(AREA_SHAPE, point) ? {zone, city: citiesNear(point)[0]} : {zone};
 }
 
 /** The pin decides, except at the edge, where the city that the customer named does. */
 export function isServed(address: Point & {city: string}): boolean {
-  const {zone} = locatePin(address);
+  const zone = zoneOf(address);
   return zone === 'edge' ? citiesNear(address).includes(address.city) : zone === 'inside';
 }

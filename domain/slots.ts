@@ -2,7 +2,17 @@ import type {Service} from './model/booking';
 import type {Category} from './model/catalogue';
 import type {Span} from './model/provider';
 import {BOOKING_DAYS, SAME_DAY_CUTOFF_MINUTE, SLOT_MINUTES} from './policy';
-import {DAY, dayOf, daysFrom, HOUR, MINUTE, minuteOfDay, startOf, type Day} from './time';
+import {
+  DAY,
+  dayOf,
+  daysFrom,
+  HOUR,
+  midnightBefore,
+  MINUTE,
+  minuteOfDay,
+  startOf,
+  type Day,
+} from './time';
 
 export type SlotFault =
   'slotPast' | 'sameDayClosed' | 'slotTooSoon' | 'slotTooFar' | 'slotOffHours';
@@ -33,7 +43,9 @@ export function isSameDay(
   now: number,
 ): boolean {
   const kind = sameDayKind(category, service);
-  return kind === 'visit' ? dayOf(order.scheduledAt) === dayOf(now) : !!kind && order.sameDay;
+  return kind === 'visit'
+    ? midnightBefore(order.scheduledAt) === midnightBefore(now)
+    : !!kind && order.sameDay;
 }
 
 export function returnTime(
@@ -53,7 +65,7 @@ export function slotFault(
   now: number,
 ): SlotFault | null {
   const notice = category.variants.find(({id}) => id === service.variantId)?.noticeHours ?? 0;
-  const daysAhead = Math.floor((start - startOf(dayOf(now))) / DAY);
+  const daysAhead = Math.floor((start - midnightBefore(now)) / DAY);
   const minute = minuteOfDay(start);
 
   if (start <= now) return 'slotPast';

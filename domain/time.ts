@@ -17,7 +17,9 @@ export const dayOf = (at: number): Day => new Date(at + MANILA_OFFSET).toISOStri
 
 export const startOf = (day: Day): number => Date.parse(`${day}T00:00:00${MANILA_ZONE}`);
 
-export const minuteOfDay = (at: number): number => ((at + MANILA_OFFSET) % DAY) / MINUTE;
+export const midnightBefore = (at: number): number => at - ((at + MANILA_OFFSET) % DAY);
+
+export const minuteOfDay = (at: number): number => (at - midnightBefore(at)) / MINUTE;
 
 export const addDays = (day: Day, count: number): Day => dayOf(startOf(day) + count * DAY);
 

@@ -1,5 +1,6 @@
-import {Children, type ReactNode} from 'react';
+import {Children, memo, type ReactNode} from 'react';
 import {View} from 'react-native';
+import {useSteady} from '../hooks/useSteady';
 import {RADIUS, TARGET, themed} from '../theme';
 import {Icon, type IconName} from './Icon';
 import {Row} from './Layout';
@@ -19,7 +20,7 @@ interface Props extends TouchableProps {
   grow?: boolean;
 }
 
-export function Chip({
+const DrawnChip = memo(function DrawnChip({
   label,
   above,
   below,
@@ -67,7 +68,12 @@ export function Chip({
       {small(below)}
     </Touchable>
   );
-}
+});
+
+/** Chips come by the dozen, and a tap redraws only the two that it changes. */
+export const Chip = ({onPress, ...rest}: Props) => (
+  <DrawnChip {...rest} onPress={useSteady(onPress)} />
+);
 
 interface GroupProps {
   label: string;

@@ -1,6 +1,7 @@
-import type {ReactNode} from 'react';
+import {memo, type ComponentType, type ReactNode} from 'react';
 import {Animated, View} from 'react-native';
 import {between, useMotion} from '../hooks/useMotion';
+import {useSteady} from '../hooks/useSteady';
 import {RADIUS, themed, useTheme, type Colour, type Tone} from '../theme';
 import {Icon, IconDisc, type IconName} from './Icon';
 import {Column, Row} from './Layout';
@@ -65,6 +66,14 @@ const choice = ({checked, onChange, ...row}: ChoiceProps) => ({
   onPress: () => onChange(!checked),
 });
 
+/** In a list of choices, a tap redraws only the rows that it changes. */
+function choiceRow(Content: ComponentType<ChoiceProps>) {
+  const Drawn = memo(Content);
+  return function Choice({onChange, ...rest}: ChoiceProps) {
+    return <Drawn {...rest} onChange={useSteady(onChange)} />;
+  };
+}
+
 export const CheckMark = ({checked}: {checked: boolean}) => (
   <Icon
     name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
@@ -74,7 +83,7 @@ export const CheckMark = ({checked}: {checked: boolean}) => (
 );
 
 /** Its box leads, or trails when the row has an icon. */
-export function CheckRow(props: ChoiceProps) {
+export const CheckRow = choiceRow(props => {
   const box = <CheckMark checked={props.checked} />;
   return (
     <ListRow
@@ -83,9 +92,9 @@ export function CheckRow(props: ChoiceProps) {
       {...choice(props)}
     />
   );
-}
+});
 
-export const RadioRow = (props: ChoiceProps) => (
+export const RadioRow = choiceRow(props => (
   <ListRow
     role="radio"
     {...choice(props)}
@@ -97,7 +106,7 @@ export const RadioRow = (props: ChoiceProps) => (
       />
     }
   />
-);
+));
 
 export function SwitchRow(props: ChoiceProps) {
   const styles = useStyles();

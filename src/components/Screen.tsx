@@ -1,6 +1,6 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useNavigation} from '@react-navigation/native';
-import {use, useState, type ReactNode, type Ref} from 'react';
+import {memo, use, useState, type ReactNode, type Ref} from 'react';
 import {KeyboardAvoidingView, ScrollView, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAndroidBack} from '../hooks/useAndroidBack';
@@ -58,7 +58,7 @@ export function useContentStyle() {
   return [useStyles().content, {paddingBottom}];
 }
 
-export interface ScreenProps {
+interface HeaderProps {
   title: string;
   subtitle?: string;
   /** A tab's own screen: a large title, and no way back. */
@@ -68,6 +68,9 @@ export interface ScreenProps {
   /** At the header's right. */
   aside?: ReactNode;
   onBack?: () => void;
+}
+
+interface BodyProps {
   /** The main action, pinned above the keyboard and the safe area. */
   footer?: ReactNode;
   /** The children scroll themselves, as a `List` does. */
@@ -77,50 +80,65 @@ export interface ScreenProps {
   children: ReactNode;
 }
 
+export type ScreenProps = HeaderProps & BodyProps;
+
 /** About how wide a letter of a large title is. A title that would wrap is set smaller. */
 const TITLE_LETTER = 13.5;
 
-export function Screen(props: ScreenProps) {
-  const {title, subtitle, root, eyebrow, aside, onBack, footer, fixed, children} = props;
+export const ScreenHeader = memo(function ScreenHeader({
+  title,
+  subtitle,
+  root,
+  eyebrow,
+  aside,
+  onBack,
+}: HeaderProps) {
   const styles = useStyles();
   const {t} = useWords();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const footRoom = useFootRoom();
-  const content = useContentStyle();
-  const [locked, setLocked] = useState(false);
   const {width, fontScale} = useWindowDimensions();
   useAndroidBack(onBack);
   const large =
     root && title.length * TITLE_LETTER * fontScale < Math.min(width, COLUMN) - 2 * GUTTER - TARGET;
 
   return (
-    <Page>
-      <Row gap={10} style={[styles.header, {paddingTop: insets.top + 12}]}>
-        {!root && (
-          <IconButton
-            icon="arrow-left"
-            label={t('common.back')}
-            onPress={onBack ?? navigation.goBack}
-          />
+    <Row gap={10} style={[styles.header, {paddingTop: insets.top + 12}]}>
+      {!root && (
+        <IconButton
+          icon="arrow-left"
+          label={t('common.back')}
+          onPress={onBack ?? navigation.goBack}
+        />
+      )}
+      <Column grow>
+        {eyebrow}
+        {!!title && (
+          <Text kind={large ? 'title' : 'heading'} role="heading" aria-level={1}>
+            {title}
+          </Text>
         )}
-        <Column grow>
-          {eyebrow}
-          {!!title && (
-            <Text kind={large ? 'title' : 'heading'} role="heading" aria-level={1}>
-              {title}
-            </Text>
-          )}
-          {!!subtitle && <Caption>{subtitle}</Caption>}
-        </Column>
-        {aside}
-      </Row>
-      <OfflineBanner text={props.offlineText} />
+        {!!subtitle && <Caption>{subtitle}</Caption>}
+      </Column>
+      {aside}
+    </Row>
+  );
+});
+
+export function ScreenBody({footer, fixed, offlineText, scrollRef, children}: BodyProps) {
+  const styles = useStyles();
+  const footRoom = useFootRoom();
+  const content = useContentStyle();
+  const [locked, setLocked] = useState(false);
+
+  return (
+    <>
+      <OfflineBanner text={offlineText} />
       {fixed ? (
         <Column grow>{children}</Column>
       ) : (
         <ScrollView
-          ref={props.scrollRef}
+          ref={scrollRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           scrollEnabled={!locked}
@@ -130,9 +148,16 @@ export function Screen(props: ScreenProps) {
         </ScrollView>
       )}
       {!!footer && <View style={[styles.footer, {paddingBottom: footRoom}]}>{footer}</View>}
-    </Page>
+    </>
   );
 }
+
+export const Screen = ({title, subtitle, root, eyebrow, aside, onBack, ...body}: ScreenProps) => (
+  <Page>
+    <ScreenHeader {...{title, subtitle, root, eyebrow, aside, onBack}} />
+    <ScreenBody {...body} />
+  </Page>
+);
 
 const useStyles = themed(({colours, raisedShadow}) => ({
   window: {flex: 1, alignItems: 'center', backgroundColor: colours.background},

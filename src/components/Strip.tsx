@@ -48,7 +48,7 @@ export function Strip<T extends string | number>({
       keyExtractor={String}
       getItemLayout={(_, at) => ({index: at, length: cell, offset: at * cell})}
       initialNumToRender={index + 7}
-      windowSize={5}
+      windowSize={3}
       onLayout={({nativeEvent}) => setRoom(nativeEvent.layout.width)}
       onScroll={({nativeEvent}) => void (scrolled.current = nativeEvent.contentOffset.x)}
       style={styles.strip}

@@ -8,16 +8,18 @@ import {
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
+  /** Keeps it looking pressed, while what it opens is being drawn. */
+  held?: boolean;
   onPress: () => unknown;
 }
 
 /** Anything that can be tapped. It is a button unless `role` says otherwise. */
-export const Touchable = ({style, onPress, ...rest}: TouchableProps) => (
+export const Touchable = ({style, held, onPress, ...rest}: TouchableProps) => (
   <Pressable
     role="button"
     {...rest}
     onPress={() => onPress()}
-    style={({pressed}) => [style, pressed && styles.pressed]}
+    style={({pressed}) => [style, (pressed || held) && styles.pressed]}
   />
 );
 

@@ -1,4 +1,5 @@
-import {useMemo} from 'react';
+import {replaceEqualDeep} from '@tanstack/react-query';
+import {useEffect, useMemo, useRef} from 'react';
 import {questionsFor, type Answers} from '../../domain/answers';
 import type {Category, Variant} from '../../domain/model/catalogue';
 import {addOnsFor, liveVariant, priceOf, serviceFrom} from '../../domain/pricing';
@@ -91,9 +92,12 @@ export function useOrder(categoryId: string): Loading<Order | null> {
   const saved = drafts.useStore(({value}) => value[categoryId]);
   const ready = drafts.useStore(store => store.ready);
   const photos = draftPhotos.useStore(({value}) => value[categoryId]);
-  const data = useMemo(
-    () => (ready ? category && orderOf(category, saved, photos ?? [], now) : undefined),
-    [ready, category, saved, photos, now],
-  );
+  const shown = useRef<Order | null>(undefined);
+  const data = useMemo(() => {
+    const order = ready ? category && orderOf(category, saved, photos ?? [], now) : undefined;
+    // What an edit leaves alone stays identical, and so isn't worked out or drawn again.
+    return replaceEqualDeep(shown.current, order);
+  }, [ready, category, saved, photos, now]);
+  useEffect(() => void (shown.current = data));
   return {...loading, data};
 }

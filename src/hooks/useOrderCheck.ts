@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import {blocksOf, genderOf, recordAnswers} from '../../domain/answers';
 import {BOOKING_DAYS, MAX_NOTES_LENGTH} from '../../domain/policy';
 import {attempt, Refusal} from '../../domain/refusal';
@@ -30,7 +30,14 @@ export function useOrderCheck({category, service, draft, stale, now}: Order) {
     firstDay: dayOf(now),
     days: BOOKING_DAYS + 1,
   }).data;
-  const blockAt = (start: number) => blocksOf(category, service, answers, start - now)[0]?.message;
+  const blockAt = useCallback(
+    (start: number) => blocksOf(category, service, answers, start - now)[0]?.message,
+    [category, service, answers, now],
+  );
+  const slotsOf = useCallback(
+    (day: Day) => slotsOn(category, service, day, now).filter(start => !blockAt(start)),
+    [category, service, now, blockAt],
+  );
 
   function findFault(): Fault | null {
     const onForm = (text: string, missing = false): Fault => ({
@@ -56,7 +63,7 @@ export function useOrderCheck({category, service, draft, stale, now}: Order) {
   return {
     address,
     fault: findFault(),
-    slotsOf: (day: Day) => slotsOn(category, service, day, now).filter(start => !blockAt(start)),
+    slotsOf,
     /** Why an answer rules out the first days. */
     leadLimit: blockAt(now),
     taken: advice?.taken,

@@ -1,12 +1,16 @@
 import i18next from 'i18next';
 import {initReactI18next} from 'react-i18next';
+import type {Language} from '../../domain/language';
 import {formatPesos} from '../../domain/money';
-import en from './locales/en';
-import fil from './locales/fil';
+import type allWords from './locales/en';
+import en from './locales/en/shared';
+import fil from './locales/fil/shared';
+
+type AllWords = typeof allWords;
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: {translation: typeof en};
+    resources: {translation: AllWords};
   }
 }
 
@@ -24,5 +28,15 @@ void i18next.use(initReactI18next).init({
 
 // "{{total, pesos}}" takes centavos.
 i18next.services.formatter?.add('pesos', formatPesos);
+
+/** A pro's and staff's words come with their screens, so that a customer never downloads them. */
+export function addWords<Area extends keyof AllWords>(
+  area: Area,
+  words: Record<Language, AllWords[Area]>,
+): void {
+  for (const [language, own] of Object.entries(words)) {
+    i18next.addResourceBundle(language, 'translation', {[area]: own});
+  }
+}
 
 export default i18next;

@@ -3,6 +3,7 @@ import {floatingTabBar, tabOptions} from '../components';
 import {useOfflineCopy} from '../hooks/useBookings';
 import {useProOfflineCopy} from '../hooks/usePro';
 import {useWords} from '../hooks/useWords';
+import '../i18n/proWords';
 import {EarningsScreen} from '../screens/pro/earnings/EarningsScreen';
 import {Interruptions} from '../screens/pro/Interruptions';
 import {JobScreen} from '../screens/pro/job/JobScreen';

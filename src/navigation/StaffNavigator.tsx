@@ -1,6 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {floatingTabBar, tabOptions} from '../components';
 import {useWords} from '../hooks/useWords';
+import '../i18n/staffWords';
 import {BookingPane} from '../screens/staff/bookings/BookingPane';
 import {CategoryPane} from '../screens/staff/catalogue/CategoryPane';
 import {OverviewPane} from '../screens/staff/money/OverviewPane';

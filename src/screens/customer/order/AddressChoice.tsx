@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {localityText, type Address} from '../../../../domain/model/address';
 import {
@@ -26,7 +27,7 @@ interface Props {
 }
 
 /** Saved addresses as chips, over the chosen one's map. */
-export function AddressChoice({chosen, onChoose}: Props) {
+export const AddressChoice = memo(function AddressChoice({chosen, onChoose}: Props) {
   const {t} = useWords();
   const navigation = useNavigation();
   const add = () => navigation.navigate('Address');
@@ -78,7 +79,7 @@ export function AddressChoice({chosen, onChoose}: Props) {
       }
     </Loaded>
   );
-}
+});
 
 /** Saved addresses as a list, for a sheet. */
 export function AddressList({chosen, onChoose}: Props) {

@@ -1,11 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {MAX_NOTES_LENGTH} from '../../../../domain/policy';
 import {bookableDays} from '../../../../domain/slots';
 import {dayOf} from '../../../../domain/time';
-import {Caption, Field, Notice, Problem, Screen, Section} from '../../../components';
+import {Caption, Field, Notice, Problem, ScreenBody, Section} from '../../../components';
 import {chooseAddress} from '../../../hooks/useAddresses';
 import {useOrderCheck} from '../../../hooks/useOrderCheck';
+import {useSteady} from '../../../hooks/useSteady';
 import {useWords} from '../../../hooks/useWords';
 import type {RouteProps} from '../../../navigation/routes';
 import {AddressChoice} from './AddressChoice';
@@ -20,7 +21,7 @@ function BookingForm({order}: StepProps) {
   const {address, slotsOf, taken, leadLimit, fault} = useOrderCheck(order);
 
   const days = bookableDays(now);
-  const isOff = (each: string) => slotsOf(each).length === 0;
+  const isOff = useCallback((each: string) => slotsOf(each).length === 0, [slotsOf]);
   // Today costs extra for a same-day visit, so it is never preselected.
   const suits = (each: string) =>
     !(order.sameDayOffer === 'visit' && each === dayOf(now)) && !isOff(each);
@@ -29,10 +30,11 @@ function BookingForm({order}: StepProps) {
   const slots = slotsOf(day);
   const start = slots.find(slot => slot === draft.scheduledAt) ?? null;
 
-  function chooseAnother(addressId: string) {
+  const pickDay = useSteady((picked: string) => edit({day: picked, scheduledAt: null}));
+  const chooseAnother = useSteady((addressId: string) => {
     chooseAddress(addressId);
     edit({});
-  }
+  });
 
   const footer = (
     <>
@@ -49,14 +51,9 @@ function BookingForm({order}: StepProps) {
   );
 
   return (
-    <Screen title={t('booking.whereWhen')} subtitle={t('booking.step', {step: 2})} footer={footer}>
+    <ScreenBody footer={footer}>
       <AddressChoice chosen={address} onChoose={chooseAnother} />
-      <DayPicker
-        day={day}
-        now={now}
-        isOff={isOff}
-        onPick={picked => edit({day: picked, scheduledAt: null})}
-      />
+      <DayPicker day={day} now={now} isOff={isOff} onPick={pickDay} />
       <Notice text={leadLimit && say(leadLimit)} />
       {order.sameDay && order.sameDayOffer === 'visit' && (
         <Notice
@@ -89,10 +86,15 @@ function BookingForm({order}: StepProps) {
           onChangeText={notes => edit({notes})}
         />
       </Section>
-    </Screen>
+    </ScreenBody>
   );
 }
 
 export const BookingFormScreen = ({route}: RouteProps<'BookingForm'>) => (
-  <OrderStep {...route.params} Step={BookingForm} />
+  <OrderStep
+    {...route.params}
+    number={2}
+    title={useWords().t('booking.whereWhen')}
+    Step={BookingForm}
+  />
 );

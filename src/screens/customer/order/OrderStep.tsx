@@ -1,5 +1,5 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {memo, type ComponentType} from 'react';
+import {memo, useDeferredValue, type ComponentType} from 'react';
 import {StyleSheet} from 'react-native';
 import {formatPesos} from '../../../../domain/money';
 import {
@@ -8,8 +8,10 @@ import {
   Column,
   EmptyState,
   Loaded,
+  Page,
   Row,
   Screen,
+  ScreenHeader,
   Text,
   type ButtonProps,
 } from '../../../components';
@@ -25,16 +27,37 @@ type Step = ComponentType<StepProps>;
 /** Earlier steps stay mounted under the one in front, and need not redraw at each of its taps. */
 const WhileFocused = memo(
   ({Step, order}: StepProps & {Step: Step; focused: boolean}) => <Step order={order} />,
-  (_, next) => !next.focused,
+  (drawn, next) => !next.focused || next.order === drawn.order,
 );
 
+interface Props {
+  categoryId: string;
+  number: number;
+  /** Left out, it is the category's name. */
+  title?: string;
+  Step: Step;
+}
+
 /** One of the three booking screens, shown once its category and draft have loaded. */
-export function OrderStep({categoryId, Step}: {categoryId: string; Step: Step}) {
-  const {t} = useWords();
+export function OrderStep({categoryId, number, title, Step}: Props) {
+  const {t, say} = useWords();
   const navigation = useNavigation();
   const focused = useIsFocused();
   const order = useOrder(categoryId);
-  if (order.data) return <WhileFocused Step={Step} order={order.data} focused={focused} />;
+  // The tap that opens a step paints its header at once, and the long form follows.
+  const opened = useDeferredValue(true, false);
+
+  if (order.data) {
+    return (
+      <Page>
+        <ScreenHeader
+          title={title ?? say(order.data.category.name)}
+          subtitle={t('booking.step', {step: number})}
+        />
+        {opened && <WhileFocused Step={Step} order={order.data} focused={focused} />}
+      </Page>
+    );
+  }
 
   const home = () => navigation.navigate('CustomerTabs', {screen: 'Home'}, {pop: true});
   return (

@@ -3,7 +3,7 @@ import {genderOf} from '../../../../domain/answers';
 import {freeChangeEnds} from '../../../../domain/lifecycle/transitions';
 import {nextDiscount, priceOf} from '../../../../domain/pricing';
 import {returnTime} from '../../../../domain/slots';
-import {Card, Link, Loaded, Notice, Problem, Screen, Section} from '../../../components';
+import {Card, Link, Loaded, Notice, Problem, ScreenBody, Section} from '../../../components';
 import {useSubmit} from '../../../hooks/useCheckout';
 import {useDiscounts} from '../../../hooks/useCustomer';
 import {dropDraft} from '../../../hooks/useDraft';
@@ -74,12 +74,7 @@ function Review({order}: StepProps) {
   );
 
   return (
-    <Screen
-      title={t('booking.reviewAndPay')}
-      subtitle={t('booking.step', {step: 3})}
-      offlineText={t('booking.offline')}
-      footer={footer}
-    >
+    <ScreenBody offlineText={t('booking.offline')} footer={footer}>
       <Card gap={10}>
         <Summary
           service={service}
@@ -124,10 +119,15 @@ function Review({order}: StepProps) {
           })}
         />
       )}
-    </Screen>
+    </ScreenBody>
   );
 }
 
 export const ReviewScreen = ({route}: RouteProps<'Review'>) => (
-  <OrderStep {...route.params} Step={Review} />
+  <OrderStep
+    {...route.params}
+    number={3}
+    title={useWords().t('booking.reviewAndPay')}
+    Step={Review}
+  />
 );

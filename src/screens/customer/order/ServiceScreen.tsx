@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {effectsOf, isRequired, questionsFor, type Answers} from '../../../../domain/answers';
+import type {Category} from '../../../../domain/model/catalogue';
 import {MAX_ANSWER_LENGTH} from '../../../../domain/policy';
 import {addOnsFor} from '../../../../domain/pricing';
 import {dayOf} from '../../../../domain/time';
@@ -16,9 +17,10 @@ import {
   Notice,
   Problem,
   Row,
-  Screen,
+  ScreenBody,
   Text,
 } from '../../../components';
+import {useSteady} from '../../../hooks/useSteady';
 import {useWords} from '../../../hooks/useWords';
 import type {RouteProps} from '../../../navigation/routes';
 import {GUTTER, RADIUS, TILES} from '../../../theme';
@@ -30,11 +32,27 @@ import {PhotoQuestion} from './PhotoQuestion';
 import {answersFit, QuestionField} from './Questions';
 import {VariantPicker} from './VariantPicker';
 
+const Hero = memo(function Hero({category}: {category: Category}) {
+  const {say} = useWords();
+  return (
+    <Row style={[styles.hero, {backgroundColor: TILES[category.art]}]}>
+      <Column grow gap={2}>
+        <Text kind="heading" colour="onTile">
+          {say(category.headline)}
+        </Text>
+        <Caption colour="mutedOnTile">{say(category.blurb)}</Caption>
+      </Column>
+      <Drawing name={category.art} size={84} />
+    </Row>
+  );
+});
+
 function ServiceDetail({order}: StepProps) {
   const {category, variant, service, draft, edit} = order;
   const {t, say, when} = useWords();
   const navigation = useNavigation();
   const [sheet, setSheet] = useState<'about' | 'health' | null>(null);
+  const pickVariant = useSteady((variantId: string) => edit({variantId}));
 
   const questions = questionsFor(category, variant.id);
   const required = questions.filter(isRequired);
@@ -81,18 +99,10 @@ function ServiceDetail({order}: StepProps) {
   );
 
   return (
-    <Screen title={say(category.name)} subtitle={t('booking.step', {step: 1})} footer={footer}>
-      <Row style={[styles.hero, {backgroundColor: TILES[category.art]}]}>
-        <Column grow gap={2}>
-          <Text kind="heading" colour="onTile">
-            {say(category.headline)}
-          </Text>
-          <Caption colour="mutedOnTile">{say(category.blurb)}</Caption>
-        </Column>
-        <Drawing name={category.art} size={84} />
-      </Row>
+    <ScreenBody footer={footer}>
+      <Hero category={category} />
       <Notice tone="warning" text={order.stale && t(`booking.stale.${order.stale}`)} />
-      <VariantPicker order={order} />
+      <VariantPicker category={category} variant={variant} onPick={pickVariant} />
       {service.pricingType === 'estimate' && (
         <Notice tone="primary" icon="clipboard-search-outline" text={t('booking.estimate.how')} />
       )}
@@ -156,12 +166,12 @@ function ServiceDetail({order}: StepProps) {
       {sheet === 'health' && (
         <HealthSheet questions={required} {...asked} onDone={goOn} onClose={() => setSheet(null)} />
       )}
-    </Screen>
+    </ScreenBody>
   );
 }
 
 export const ServiceScreen = ({route}: RouteProps<'Service'>) => (
-  <OrderStep {...route.params} Step={ServiceDetail} />
+  <OrderStep {...route.params} number={1} Step={ServiceDetail} />
 );
 
 const styles = StyleSheet.create({

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {addressText, type Address} from '../../../../domain/model/address';
 import type {Service} from '../../../../domain/model/booking';
 import {spanOf} from '../../../../domain/slots';
@@ -14,7 +15,14 @@ interface Props {
 }
 
 /** What, when and where, for the inside of a card. */
-export function Summary({service, detail, scheduledAt, returnBy, address, notes}: Props) {
+export const Summary = memo(function Summary({
+  service,
+  detail,
+  scheduledAt,
+  returnBy,
+  address,
+  notes,
+}: Props) {
   const {t, say, when} = useWords();
   const timeText = (start: number) =>
     returnBy
@@ -45,4 +53,4 @@ export function Summary({service, detail, scheduledAt, returnBy, address, notes}
       {!!notes?.trim() && <IconLine icon="note-text-outline" text={notes.trim()} />}
     </>
   );
-}
+});

@@ -22,7 +22,7 @@ interface DayProps {
   onPick: (day: Day) => void;
 }
 
-export function DayPicker({day, now, isOff, onPick}: DayProps) {
+export const DayPicker = memo(function DayPicker({day, now, isOff, onPick}: DayProps) {
   const {t} = useWords();
   const [calendar, setCalendar] = useState(false);
   const days = bookableDays(now);
@@ -43,7 +43,7 @@ export function DayPicker({day, now, isOff, onPick}: DayProps) {
       )}
     </Section>
   );
-}
+});
 
 interface SlotProps {
   slots: number[];
@@ -69,7 +69,7 @@ export const SlotGrid = memo(function SlotGrid({slots, taken, chosen, onPick}: S
               return (
                 <Chip
                   grow
-                  key={start}
+                  key={time}
                   label={time}
                   aria-label={struck ? t('booking.slotTaken', {time}) : time}
                   struck={struck}

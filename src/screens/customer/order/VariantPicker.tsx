@@ -1,8 +1,9 @@
+import {memo} from 'react';
 import {useWindowDimensions} from 'react-native';
+import type {Category, Variant} from '../../../../domain/model/catalogue';
 import {formatPesos} from '../../../../domain/money';
 import {Caption, Chip, ChipGroup, Section} from '../../../components';
 import {useWords} from '../../../hooks/useWords';
-import type {StepProps} from './OrderStep';
 
 /** Three chips share a row where they fit; any other number goes in pairs. */
 export function useColumns(): (count: number) => number {
@@ -10,7 +11,13 @@ export function useColumns(): (count: number) => number {
   return count => (count % 3 === 0 && width / fontScale >= 320 ? 3 : 2);
 }
 
-export function VariantPicker({order: {category, variant, edit}}: StepProps) {
+interface Props {
+  category: Category;
+  variant: Variant;
+  onPick: (variantId: string) => void;
+}
+
+export const VariantPicker = memo(function VariantPicker({category, variant, onPick}: Props) {
   const {say} = useWords();
   const columns = useColumns();
   const variantsOf = (groupId: string) =>
@@ -22,7 +29,7 @@ export function VariantPicker({order: {category, variant, edit}}: StepProps) {
   function pickGroup(groupId: string) {
     const variants = variantsOf(groupId);
     const next = variants.find(({option}) => option?.en === variant.option?.en) ?? variants[0];
-    if (next) edit({variantId: next.id});
+    if (next) onPick(next.id);
   }
 
   return (
@@ -51,7 +58,7 @@ export function VariantPicker({order: {category, variant, edit}}: StepProps) {
                 label={say(option ?? name)}
                 below={formatPesos(priceMin)}
                 selected={id === variant.id}
-                onPress={() => edit({variantId: id})}
+                onPress={() => onPick(id)}
               />
             ))}
           </ChipGroup>
@@ -60,4 +67,4 @@ export function VariantPicker({order: {category, variant, edit}}: StepProps) {
       )}
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useState, useTransition} from 'react';
 import type {Booking} from '../../../../domain/model/booking';
 import {Button, type ButtonProps} from '../../../components';
 import {useWords} from '../../../hooks/useWords';
@@ -8,9 +8,16 @@ import {BookAgainSheet} from './BookAgainSheet';
 export function BookAgainButton({source, ...button}: {source: Booking} & Partial<ButtonProps>) {
   const {t} = useWords();
   const [open, setOpen] = useState(false);
+  const [opening, startOpening] = useTransition();
   return (
     <>
-      <Button icon="repeat" label={t('rebook.open')} {...button} onPress={() => setOpen(true)} />
+      <Button
+        icon="repeat"
+        label={t('rebook.open')}
+        {...button}
+        held={opening}
+        onPress={() => startOpening(() => setOpen(true))}
+      />
       {open && <BookAgainSheet source={source} onClose={() => setOpen(false)} />}
     </>
   );
