@@ -30,20 +30,34 @@ export const verifiedPros = ({db}: Context, categoryId: string, limit: number) =
       .limit(limit),
   );
 
+/** Counting costs one read, where fetching them would cost one each. */
+async function hasManyPros({db}: Context, categoryId: string): Promise<boolean> {
+  const counted = await db
+    .collection('providers')
+    .where('categoryIds', 'array-contains', categoryId)
+    .where('verified', '==', true)
+    .orderBy('score', 'desc')
+    .limit(SLOT_PROS + 1)
+    .count()
+    .get();
+  return counted.data().count > SLOT_PROS;
+}
+
 export async function takenSlots(
   context: Context,
   input: Input<'bookings', 'takenSlots'>,
 ): Promise<Output<'bookings', 'takenSlots'>> {
   const {now} = context;
-  const [category, page] = await Promise.all([
+  const [category, many] = await Promise.all([
     read(context, paths.category(input.categoryId)),
-    verifiedPros(context, input.categoryId, SLOT_PROS + 1),
+    hasManyPros(context, input.categoryId),
   ]);
   if (!category) refuse('variantRetired');
   const service = serviceFrom(category, input);
-  if (page.length > SLOT_PROS) return {taken: [], anyoneTakingOffers: true};
+  if (many) return {taken: [], anyoneTakingOffers: true};
 
-  const pros = page.filter(({gender}) => !input.gender || gender === input.gender);
+  const all = await verifiedPros(context, input.categoryId, SLOT_PROS);
+  const pros = all.filter(({gender}) => !input.gender || gender === input.gender);
   return {
     taken: daysFrom(input.firstDay, input.days)
       .flatMap(day => slotsOn(category, service, day, now))
