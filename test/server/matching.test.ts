@@ -77,6 +77,16 @@ test.each([
   expect(await offeredTo(await world.book(bea, massage(`Sat ${time}`)))).toBe(pro);
 });
 
+test('with up to 24 pros their calendars strike times out, and with more no time is struck', async () => {
+  const away = n => world.pro(`pro-${n}`, {daysOff: ['2027-01-09']});
+  const order = await world.order(bea);
+  const saturday = {...order, gender: null, firstDay: '2027-01-09', days: 1};
+  await Promise.all(Array.from({length: 24}, (_, n) => away(n)));
+  expect((await bea.call('bookings', 'takenSlots', saturday)).taken).toContain(at('Sat 10:00'));
+  await away(24);
+  expect((await bea.call('bookings', 'takenSlots', saturday)).taken).toEqual([]);
+});
+
 test('an offer cannot be accepted after 10 minutes, even before its timer has run', async () => {
   await Promise.all([world.pro('liza', {rating: [5, 9]}), world.pro('rosa')]);
   const id = await world.book(bea);
