@@ -40,4 +40,9 @@ export const dispatchActions = {
   ),
   /** Tries a booking's failed refunds and captures again. */
   retryMoney: action(['staff'], booking),
+  /** Ends money that the gateway won't move. `amount` is the one that staff saw. */
+  settleByHand: action(
+    ['staff'],
+    booking.extend({paymentId: idSchema, amount: centavosSchema.min(1), reason: reasonSchema}),
+  ),
 };

@@ -10,6 +10,7 @@ const LOGGED_ACTIONS = [
   'completeBooking',
   'refund',
   'retryMoney',
+  'settleByHand',
   'closeCase',
   'editPro',
   'verifyPro',

@@ -5,6 +5,7 @@ import {logStaffAction} from '../operations';
 import {paths} from '../paths';
 import {MAX_CHANGES_PER_BOOKING} from '../policy';
 import {refuse} from '../refusal';
+import {settleByHand} from './byHand';
 import {askForHelp, askToCancel, choose, reschedule} from './changes';
 import {dueTimer, isChatOpen, isTimer, nextDeadline, remind} from './deadlines';
 import {cancel, cancelBooking, complete, completeBooking, refund} from './endings';
@@ -49,6 +50,7 @@ const EFFECTS: ByEvent<void> = {
   completeBooking,
   refund,
   retryMoney,
+  settleByHand,
   remind,
   // For these, `withConsequences` does all there is to do.
   proChanged: () => {},

@@ -60,6 +60,7 @@ export interface Events {
   completeBooking: Settlement;
   refund: Settlement & {requestId: string; paymentId: string; amount: number};
   retryMoney: Nothing;
+  settleByHand: {paymentId: string; amount: number; reason: string};
   proChanged: Nothing;
   remind: Nothing;
   holdEnding: Nothing;

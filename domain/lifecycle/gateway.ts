@@ -11,7 +11,7 @@ export interface GatewayCall {
 
 export const paymentIdOf = (bookingId: string, requestId: string): string =>
   `${bookingId}_${requestId}`;
-export const bookingIdOf = (paymentId: string): string => paymentId.split('_', 1).join();
+export const bookingOfPayment = (paymentId: string): string => paymentId.split('_', 1).join();
 
 /** Calls go one at a time, so that a capture and a release never race for the same hold. */
 export function nextCall(payment: Payment): GatewayCall | null {
@@ -65,7 +65,9 @@ export function statusOf(payment: Payment): Payment['status'] {
   const {gatewayState} = payment;
   if (gatewayState === 'open') return 'pending';
   if (refundTotal(payment, 'done') === payment.amount) return 'refunded';
-  if (gatewayState === 'declined' || gatewayState === 'released') return 'failed';
+  if (gatewayState === 'declined' || gatewayState === 'released' || payment.writtenOff > 0) {
+    return 'failed';
+  }
   // A wallet has no hold, so until it is ours to keep, "authorised" is only our own word.
   return gatewayState === 'paid' && payment.capture ? 'captured' : 'authorised';
 }

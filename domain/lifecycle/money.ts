@@ -50,6 +50,8 @@ export function attemptPayment({booking, records, now}: Change, attempt: Attempt
     paidAt: null,
     kept: 0,
     capture: null,
+    returnedByHand: 0,
+    writtenOff: 0,
     overdue: false,
     refunds: [],
     refundStatus: null,

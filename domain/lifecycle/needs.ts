@@ -47,6 +47,7 @@ export function needsOf(booking: Booking, event: BookingEvent, now: number): Pat
     case 'approveQuote':
     case 'gatewayAnswered':
     case 'retryMoney':
+    case 'settleByHand':
     case 'holdEnding':
       return payments;
     case 'match':

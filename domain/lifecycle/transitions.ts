@@ -83,6 +83,7 @@ export const TRANSITIONS: Record<EventType, Transition> = {
   completeBooking: {by: ['staff'], from: ['assigned', 'enRoute', 'arrived', ...WORKING], to: ['completed'], unless: cannotComplete},
   refund:          {by: ['staff'], from: ['completed'], to: []},
   retryMoney:      {by: ['staff'], from: ANY, to: []},
+  settleByHand:    {by: ['staff'], from: ANY, to: []},
   proChanged:      {by: ['server'], from: ANY, to: []},
 
   // Deadlines that change no phase

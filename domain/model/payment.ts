@@ -36,6 +36,9 @@ export const paymentSchema = z.object({
   paidAt: instantSchema.nullable(),
   /** What counts toward the booking. Once paid, this and the refunds add up to `amount`. */
   kept: centavosSchema,
+  /** Taken out of those two by staff: failed refunds sent another way, and what a card never gave. */
+  returnedByHand: centavosSchema,
+  writtenOff: centavosSchema,
   capture: z.object({key: idSchema, at: instantSchema, failed: z.boolean()}).nullable(),
   /** The gateway has left something unanswered for too long. */
   overdue: z.boolean(),

@@ -129,3 +129,31 @@ test('pros come a page at a time, with the health check that ends first on top',
   for (let row = 5; row <= 45; row += 5) await page.control(`Pro ${row}`).scrollIntoViewIfNeeded();
   await expect(page.control('Pro 45')).toBeInViewport();
 });
+
+test('a refund that the gateway will not make is recorded as sent another way', async ({
+  world,
+  open,
+}) => {
+  const [bea, tess] = await Promise.all([world.customer(), world.staff(), world.pro()]);
+  const bookingId = await world.completed(bea, {method: 'card'});
+  const [{id: paymentId}] = await world.payments(bookingId);
+  await world.goTo('2027-04-01 10:00');
+  await tess.call('staff', 'refund', {
+    bookingId,
+    paymentId,
+    requestId: 'late',
+    amount: 300_00,
+    payout: 800_00,
+    reason: 'Scratched floor',
+  });
+
+  const [staff, customer] = await Promise.all(
+    ['tess', 'bea'].map(id => open(id, {path: `booking/${bookingId}`})),
+  );
+  await customer.sees('We still owe you ₱300.00');
+  await staff.press('Sent another way');
+  await staff.field('Reference or reason').fill('Bank transfer 4471');
+  await staff.press('Record ₱300.00 as sent');
+  await customer.sees('Our team has sent you ₱300.00 directly.');
+  expect(await world.openCases()).toEqual([]);
+});

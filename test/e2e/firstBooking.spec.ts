@@ -62,3 +62,19 @@ test('acceptance 7: an offer left for 10 minutes expires, and the next pro gets 
   expect(await world.offersTo('liza')).toMatchObject([{status: 'expired'}]);
   expect((await world.booking(id)).providerId).toBe('rosa');
 });
+
+test('on phones set to Los Angeles, everyone sees a same-day job at its Manila time', async ({
+  world,
+  open,
+}) => {
+  const [bea] = await Promise.all([world.customer(), world.pro(), world.staff()]);
+  await world.goTo('Tue 07:00');
+  const path = `booking/${await world.assigned(bea, {scheduledAt: Date.parse('2027-01-12T03:00:00Z')})}`;
+  const pages = await Promise.all(['liza', 'bea', 'tess'].map(id => open(id, {path})));
+  for (const page of pages) await page.sees('Today · 11:00 AM');
+
+  const [pro] = pages;
+  await pro.goto('/schedule');
+  await pro.sees('Tuesday, 12 Jan');
+  await pro.sees('Regular cleaning, 1 bedroom');
+});

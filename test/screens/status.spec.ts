@@ -24,7 +24,7 @@ scene('a booking from payment to receipt', async ({world, open, shoot}) => {
   await shoot(page, 'status-matching');
   await world.accept(id);
   await page.reload();
-  await page.sees(t('status.door.title'));
+  for (const part of ['status.door.title', 'common.healthValid']) await page.sees(t(part));
   await shoot(page, 'status-assigned', {whole: true});
   for (const sheet of ['move', 'cancel']) {
     await page.press(t(`status.${sheet}.open`));

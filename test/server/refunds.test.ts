@@ -39,6 +39,26 @@ describe('a refund that fails', () => {
     expect(await moneyCases()).toEqual([]);
   });
 
+  test('can be sent another way, and is then neither retried nor counted as paid', async () => {
+    const [{id: paymentId}] = await world.payments(bookingId);
+    const settle = amount =>
+      tess.call('staff', 'settleByHand', {
+        bookingId,
+        paymentId,
+        amount,
+        reason: 'Bank transfer 4471',
+      });
+    await expect(settle(1000_00)).toBeRefused('movedOn');
+    await settle(1200_00);
+    await expect(settle(1200_00)).toBeRefused('movedOn');
+    await tess.call('staff', 'retryMoney', {bookingId});
+    expect(await world.payments(bookingId)).toMatchObject([{returnedByHand: 1200_00, refunds: []}]);
+    expect([await world.moves(), await moneyCases()]).toEqual([['capture 120000'], []]);
+
+    await tess.call('staff', 'assign', {bookingId, providerId: 'liza'});
+    expect((await world.booking(bookingId)).due.amount).toBe(1200_00);
+  });
+
   test('counts toward paying again, so that only a difference is asked for', async () => {
     const choice = {bookingId, pro: 'any', scheduledAt: at('Fri 14:00'), total: 1400_00};
     await world.checkOut(await bea.call('bookings', 'choose', {...choice, ...attempt()}));
@@ -128,4 +148,22 @@ describe("staff's refunds", () => {
       {week: '2027-01-11', total: -160_00},
     ]);
   });
+});
+
+test('a card that never paid for a completed job can be written off, and the pro keeps their pay', async () => {
+  world.faults.call = name => (name === 'capture' ? 'refused' : null);
+  const bookingId = await world.completed(bea, {method: 'card'});
+  const [{id: paymentId}] = await world.payments(bookingId);
+  await tess.call('staff', 'settleByHand', {
+    bookingId,
+    paymentId,
+    amount: 1000_00,
+    reason: 'Card closed',
+  });
+
+  expect(await world.payments(bookingId)).toMatchObject([
+    {status: 'failed', kept: 0, writtenOff: 1000_00},
+  ]);
+  expect(await moneyCases()).toEqual([]);
+  expect((await world.booking(bookingId)).payout).toBe(800_00);
 });

@@ -53,4 +53,5 @@ export const dispatchHandlers: Handlers<typeof dispatchActions> = {
   completeBooking: event('completeBooking'),
   refund: event('refund'),
   retryMoney: event('retryMoney'),
+  settleByHand: event('settleByHand'),
 };

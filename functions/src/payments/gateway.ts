@@ -1,6 +1,6 @@
 /** Calls to the payment gateway. Each answer goes into the lifecycle as an event. */
 import {SERVER, type Events} from '../../../domain/lifecycle/events';
-import {bookingIdOf, nextCall, paymentIdOf} from '../../../domain/lifecycle/gateway';
+import {bookingOfPayment, nextCall, paymentIdOf} from '../../../domain/lifecycle/gateway';
 import {APP_SCHEME, bookingPath} from '../../../domain/links';
 import type {Booking} from '../../../domain/model/booking';
 import type {GatewayReport, Payment} from '../../../domain/model/payment';
@@ -20,7 +20,7 @@ export const gatewayOf = ({ports}: Context): PaymentService => ports.payments ??
 export const recordAnswer = (context: Context, answer: Answer): Promise<Booking> =>
   commitEvent(
     context,
-    bookingIdOf(answer.paymentId),
+    bookingOfPayment(answer.paymentId),
     SERVER,
     {type: 'gatewayAnswered', ...answer},
     [paths.payment(answer.paymentId)],

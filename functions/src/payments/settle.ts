@@ -1,4 +1,4 @@
-import {bookingIdOf, nextCall} from '../../../domain/lifecycle/gateway';
+import {bookingOfPayment, nextCall} from '../../../domain/lifecycle/gateway';
 import {idSchema} from '../../../domain/model/basics';
 import {paths} from '../../../domain/paths';
 import {refuse} from '../../../domain/refusal';
@@ -27,6 +27,6 @@ export const settlePayment: TaskHandler<'gateway'> = async (context, {paymentId}
 export async function takeWebhook(context: Context, body: Buffer, headers: WebhookHeaders) {
   const report = (await gatewayOf(context).readWebhook(body, headers)) ?? refuse('notAllowed');
   const {paymentId} = report;
-  if (!idSchema.safeParse(paymentId).success || !bookingIdOf(paymentId)) refuse('notFound');
+  if (!idSchema.safeParse(paymentId).success || !bookingOfPayment(paymentId)) refuse('notFound');
   await followUp(context, await recordAnswer(context, {paymentId, report}));
 }

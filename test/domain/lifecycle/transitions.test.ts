@@ -2,7 +2,7 @@ import {can, fitsPhase, TRANSITIONS, whyNot} from '../../../domain/lifecycle/tra
 import {at} from '../../support/world';
 import {IN_PHASE, STARTS} from './bookings';
 
-const ALWAYS = ['askForHelp', 'retryMoney'];
+const ALWAYS = ['askForHelp', 'retryMoney', 'settleByHand'];
 const eventsBy = (...parts) =>
   Object.keys(TRANSITIONS).filter(event => TRANSITIONS[event].by.some(by => parts.includes(by)));
 

@@ -46,8 +46,12 @@ async function addBookings(world) {
   const upcoming = await assign(await offered('Wed 10:00'));
   const unmatched = await world.book(owner, {scheduledAt: at('Thu 10:00')});
   while ((await world.booking(unmatched)).round) await world.decline(unmatched);
+  const unrefunded = await world.book(owner, {scheduledAt: at('Thu 10:00')});
+  world.faults.refund = () => 'failed';
+  await owner.call('bookings', 'cancel', {bookingId: unrefunded});
+  world.faults.refund = () => 'done';
   return {
-    ...{completed, quoted, imminent, upcoming, unmatched},
+    ...{completed, quoted, imminent, upcoming, unmatched, unrefunded},
     unrelated: await assign(await world.book(world.as('bystander')), 'sparePro'),
     onOffer: await offered('Tue 10:00'),
     unpaid: (await world.submit(owner)).bookingId,
@@ -94,6 +98,7 @@ export async function tellStory(world) {
     offerId: (await world.openOffer(bookings.onOffer)).ids.offerId,
     dueId: (await world.booking(bookings.unpaid)).due.id,
     paymentId: (await world.booking(bookings.completed)).paymentIds[0],
+    unrefundedPaymentId: (await world.booking(bookings.unrefunded)).paymentIds[0],
     unrelatedPaymentId: (await world.booking(bookings.unrelated)).paymentIds[0],
     caseId: await only(world.db.collection('cases').where('raisedBy', '==', 'owner')),
     invitationId: await only(world.db.collection('invitations')),

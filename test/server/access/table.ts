@@ -107,6 +107,7 @@ export const REQUESTS = [
   ['staff.completeBooking',    STAFF, s => ({bookingId: s.imminent, ...settling})],
   ['staff.refund',             STAFF, s => ({bookingId: s.completed, paymentId: s.paymentId, requestId: 'fresh', amount: 300_00, ...settling})],
   ['staff.retryMoney',         STAFF, s => ({bookingId: s.completed})],
+  ['staff.settleByHand',       STAFF, s => ({bookingId: s.unrefunded, paymentId: s.unrefundedPaymentId, amount: 1000_00, reason: 'Bank transfer'})],
 ].map(([name, may, inputFor, reasons = {}]) => ({name, may, inputFor, reasons}));
 
 /** Any other action that leaves no trace has not really succeeded. */

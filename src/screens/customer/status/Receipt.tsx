@@ -6,7 +6,12 @@ import {usePayments} from '../../../hooks/useBookings';
 import {useWords} from '../../../hooks/useWords';
 import {Bill} from '../../common/Bill';
 
-const REFUND_TONES = {done: 'success', pending: 'primary', failed: 'warning'} as const;
+const REFUND_TONES = {
+  done: 'success',
+  byHand: 'success',
+  pending: 'primary',
+  failed: 'warning',
+} as const;
 
 /** The attempts in which money moved, oldest first. */
 const usePaid = (booking: Booking): Payment[] =>
@@ -17,15 +22,17 @@ const usePaid = (booking: Booking): Payment[] =>
 /** Money going back. It is called returned only once the gateway has confirmed it. */
 export function Refunds({booking}: {booking: Booking}) {
   const {t} = useWords();
-  return usePaid(booking).flatMap(({method, refunds}) =>
-    refunds.map(({id, amount, status}) => (
-      <Notice
-        key={id}
-        icon="cash-refund"
-        tone={REFUND_TONES[status]}
-        text={t(`status.refund.${status}`, {amount, method: t(`common.method.${method}`)})}
-      />
-    )),
+  return usePaid(booking).flatMap(({id: paymentId, method, refunds, returnedByHand}) =>
+    [...refunds, {id: paymentId, amount: returnedByHand, status: 'byHand' as const}]
+      .filter(({amount}) => amount > 0)
+      .map(({id, amount, status}) => (
+        <Notice
+          key={id}
+          icon="cash-refund"
+          tone={REFUND_TONES[status]}
+          text={t(`status.refund.${status}`, {amount, method: t(`common.method.${method}`)})}
+        />
+      )),
   );
 }
 

@@ -20,7 +20,7 @@ function Line({day, at, children}: {day?: Day; at?: number; children: ReactNode}
   const [clock, half] = at ? when.time(at).split(' ') : [];
   return (
     <Row gap={6} align="flex-start">
-      <Column style={{width: MARGIN * Math.max(1, useWindowDimensions().fontScale)}}>
+      <Column style={{minWidth: MARGIN * Math.max(1, useWindowDimensions().fontScale)}}>
         {!!at && (
           <>
             <Text kind="strong" style={styles.clock}>

@@ -20,6 +20,7 @@ import {useWords} from '../../../hooks/useWords';
 import {Bill} from '../../common/Bill';
 import {joined} from '../shell/Item';
 import {Part} from '../shell/Pane';
+import {ByHand} from './ByHand';
 import {RefundButton} from './Settlement';
 
 const REFUND_TONES = {done: 'success', pending: 'primary', failed: 'danger'} as const;
@@ -67,6 +68,7 @@ function PaymentRows({booking, payment, now}: {booking: Booking; payment: Paymen
           trailing={<RefundBadge status={refund.status} />}
         />
       ))}
+      <ByHand booking={booking} payment={payment} />
       {can(booking, 'refund', now) && status === 'captured' && kept > 0 && (
         <Row>
           <RefundButton booking={booking} payment={payment} />

@@ -15,6 +15,7 @@ const ICONS: Record<Logged['action'], IconName> = {
   completeBooking: 'calendar-check-outline',
   refund: 'cash-refund',
   retryMoney: 'refresh',
+  settleByHand: 'hand-coin-outline',
   closeCase: 'comment-check-outline',
   editPro: 'account-edit-outline',
   verifyPro: 'check-decagram-outline',
