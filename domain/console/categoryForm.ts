@@ -45,7 +45,9 @@ export function formOf(stored: EditedCategory): Form {
       returns: category.returnHours !== null,
       groups: byId(category.groups),
       variants: byId(category.variants, variant =>
-        each(['priceMin', 'priceMax', 'sameDaySurcharge'], name => pesosText(variant[name])),
+        each(['priceMin', 'priceMax', 'sameDaySurcharge'] as const, name =>
+          pesosText(variant[name]),
+        ),
       ),
       addOns: byId(category.addOns, ({price, variantIds}) => ({
         price: pesosText(price),

@@ -63,7 +63,10 @@ test.each(['accept', 'decline'])(
         reason: 'other',
       });
       expect({answer, ...(await undo())}).toMatchObject({
-        answer: expect.stringMatching(/^offer(Expired|Taken)$/),
+        answer:
+          bookingId === story.unrefunded
+            ? 'bookingCancelled'
+            : expect.stringMatching(/^offer(Expired|Taken)$/),
         effects: [],
       });
     }
