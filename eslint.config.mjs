@@ -21,7 +21,7 @@ const forbid = (files, ...patterns) => ({
 
 const NOT_ON_PHONES = "Phones don't have it. Put it behind the Platform, or do without.";
 /** What React Native adds to the language, of all that browsers and Node have. */
-const PHONE_GLOBALS = /^(console|queueMicrotask|(set|clear)(Timeout|Interval))$/;
+const PHONE_GLOBALS = /^(console|requestAnimationFrame|(set|clear)(Timeout|Interval))$/;
 const missingGlobals = Object.keys({...globals.browser, ...globals.node})
   .filter(name => !PHONE_GLOBALS.test(name))
   .concat('Intl', 'Iterator')

@@ -121,3 +121,6 @@ export function recordAnswers(
 
 export const answersFrom = (recorded: RecordedAnswer[]): Answers =>
   Object.fromEntries(recorded.map(({questionId, value}) => [questionId, value]));
+
+/** Whether its answer narrows who may be matched. */
+export const picksPro = ({options}: Question): boolean => options.some(({gender}) => gender);

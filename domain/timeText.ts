@@ -1,7 +1,17 @@
 import {TZDate} from '@date-fns/tz';
 import {lightFormat} from 'date-fns/lightFormat';
 import type {Language} from './language';
-import {addDays, dayOf, MANILA_ZONE, MINUTE, SECOND, startOf, weekdayOf, type Day} from './time';
+import {
+  addDays,
+  dayOf,
+  MANILA_ZONE,
+  MINUTE,
+  minuteOfDay,
+  SECOND,
+  startOf,
+  weekdayOf,
+  type Day,
+} from './time';
 
 // date-fns has no Filipino locale, so the names are ours.
 const NAMES = {
@@ -22,6 +32,16 @@ const NAMES = {
 
 const nth = (names: string, index: number) => names.split(' ')[index] ?? '';
 
+/** A grid of slots asks for dozens at each tap, and a zoned date is slow to make. */
+const clockTexts = new Map<number, string>();
+
+function time(at: number): string {
+  const minute = Math.floor(minuteOfDay(at));
+  const text = clockTexts.get(minute) ?? lightFormat(new TZDate(at, MANILA_ZONE), 'h:mm a');
+  clockTexts.set(minute, text);
+  return text;
+}
+
 /** Manila dates and times in words, for screens, SMS and mail alike. */
 export function timeText(language: Language) {
   const names = NAMES[language];
@@ -30,7 +50,6 @@ export function timeText(language: Language) {
   const month = (day: Day) => nth(names.months, Number(day.slice(5, 7)) - 1);
   const dayNumber = (day: Day) => String(Number(day.slice(8)));
   const date = (day: Day) => `${dayNumber(day)} ${month(day).slice(0, 3)}`;
-  const time = (at: number) => lightFormat(new TZDate(at, MANILA_ZONE), 'h:mm a');
   const nearDay = (day: Day, now: number) =>
     nth(
       names.nearDays,

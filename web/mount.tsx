@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
 import {createRoot} from 'react-dom/client';
 import App from '../App';
-import i18n from '../src/i18n';
 import type {Platform} from '../src/platform/types';
+import {usePreferences} from '../src/store/preferences';
 import './page.css';
 
-i18n.on('languageChanged', language => (document.documentElement.lang = language));
+usePreferences.subscribe(({language}) => (document.documentElement.lang = language));
 
 // A script that failed to load, offline or after a new release, stays failed until a reload.
 addEventListener('vite:preloadError', () => {

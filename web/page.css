@@ -50,6 +50,14 @@ body {
   flex-direction: column;
 }
 
+/* The navigator hides a covered screen so that going back would lay it all out again. */
+@supports (content-visibility: hidden) {
+  #root [aria-hidden='true'][style*='display: none'] {
+    display: flex !important;
+    content-visibility: hidden;
+  }
+}
+
 /* A text field draws its own ring, around its whole box. */
 body :focus-visible:not(input, textarea) {
   outline: 2px solid var(--focus);

@@ -1,6 +1,7 @@
 import {ActivityIndicator, Keyboard, View, type StyleProp, type ViewStyle} from 'react-native';
 import {RADIUS, TARGET, themed, useTheme, type Colour} from '../theme';
 import {Icon, type IconName} from './Icon';
+import {memoControl} from './memoControl';
 import {Text} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
 
@@ -26,7 +27,7 @@ export interface ButtonProps extends TouchableProps {
   grow?: boolean;
 }
 
-export function Button(props: ButtonProps) {
+export const Button = memoControl('onPress', function Button(props: ButtonProps) {
   const {
     label,
     look = 'primary',
@@ -80,22 +81,25 @@ export function Button(props: ButtonProps) {
       {iconAfter && <Icon name={iconAfter} size={20} colour={ink} />}
     </Touchable>
   );
-}
+});
 
 /** A word to tap inside a row. Its target is full size without making the row taller. */
-export function Link({
-  label,
-  colour = 'primary',
-  ...rest
-}: TouchableProps & {label: string; colour?: Colour}) {
-  return (
-    <Touchable {...rest} style={useStyles().link}>
-      <Text kind="strong" colour={colour}>
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
+export const Link = memoControl(
+  'onPress',
+  function Link({
+    label,
+    colour = 'primary',
+    ...rest
+  }: TouchableProps & {label: string; colour?: Colour}) {
+    return (
+      <Touchable {...rest} style={useStyles().link}>
+        <Text kind="strong" colour={colour}>
+          {label}
+        </Text>
+      </Touchable>
+    );
+  },
+);
 
 interface IconButtonProps extends TouchableProps {
   icon: IconName;

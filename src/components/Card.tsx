@@ -1,8 +1,8 @@
 import {View, type ViewProps} from 'react-native';
 import {GUTTER, RADIUS, themed, useTheme, type Tone} from '../theme';
-import {Touchable} from './Touchable';
+import {Touchable, type TouchableProps} from './Touchable';
 
-interface Props extends ViewProps {
+interface Props extends ViewProps, Partial<Pick<TouchableProps, 'onPress' | 'heavy'>> {
   /** Tints the card by its status. */
   tone?: Tone;
   /** Rings it in its tone, or in the primary colour: the one in hand. */
@@ -10,7 +10,6 @@ interface Props extends ViewProps {
   gap?: number;
   /** For rows that bring their own height. */
   list?: boolean;
-  onPress?: () => unknown;
 }
 
 export function Card({tone, outlined, list, gap = list ? 0 : 12, onPress, style, ...rest}: Props) {

@@ -1,9 +1,9 @@
-import {Children, memo, type ReactNode} from 'react';
+import {Children, type ReactNode} from 'react';
 import {View} from 'react-native';
-import {useSteady} from '../hooks/useSteady';
 import {RADIUS, TARGET, themed} from '../theme';
 import {Icon, type IconName} from './Icon';
 import {Row} from './Layout';
+import {memoControl} from './memoControl';
 import {Text} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
 
@@ -20,18 +20,8 @@ interface Props extends TouchableProps {
   grow?: boolean;
 }
 
-const DrawnChip = memo(function DrawnChip({
-  label,
-  above,
-  below,
-  icon,
-  selected,
-  many,
-  struck,
-  grow,
-  style,
-  ...rest
-}: Props) {
+export const Chip = memoControl('onPress', function Chip(props: Props) {
+  const {label, above, below, icon, selected, many, struck, grow, style, ...rest} = props;
   const styles = useStyles();
   const dimmed = !selected && (struck || rest.disabled);
   const colour = selected ? 'primary' : dimmed ? 'muted' : 'text';
@@ -69,11 +59,6 @@ const DrawnChip = memo(function DrawnChip({
     </Touchable>
   );
 });
-
-/** Chips come by the dozen, and a tap redraws only the two that it changes. */
-export const Chip = ({onPress, ...rest}: Props) => (
-  <DrawnChip {...rest} onPress={useSteady(onPress)} />
-);
 
 interface GroupProps {
   label: string;

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {StyleSheet, View, type FlexStyle, type ViewProps} from 'react-native';
 import {useTheme} from '../theme';
 import {Text} from './Text';
@@ -30,7 +30,9 @@ export function Row(props: Props & {wrap?: boolean; spread?: boolean}) {
   );
 }
 
-export const Divider = () => <View style={{height: 1, backgroundColor: useTheme().colours.line}} />;
+export const Divider = memo(function Divider() {
+  return <View style={{height: 1, backgroundColor: useTheme().colours.line}} />;
+});
 
 interface SectionProps {
   title: string;

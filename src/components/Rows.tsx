@@ -1,10 +1,10 @@
-import {memo, type ComponentType, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {Animated, View} from 'react-native';
 import {between, useMotion} from '../hooks/useMotion';
-import {useSteady} from '../hooks/useSteady';
 import {RADIUS, themed, useTheme, type Colour, type Tone} from '../theme';
 import {Icon, IconDisc, type IconName} from './Icon';
 import {Column, Row} from './Layout';
+import {memoControl} from './memoControl';
 import {Caption, Text} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
 
@@ -66,15 +66,7 @@ const choice = ({checked, onChange, ...row}: ChoiceProps) => ({
   onPress: () => onChange(!checked),
 });
 
-/** In a list of choices, a tap redraws only the rows that it changes. */
-function choiceRow(Content: ComponentType<ChoiceProps>) {
-  const Drawn = memo(Content);
-  return function Choice({onChange, ...rest}: ChoiceProps) {
-    return <Drawn {...rest} onChange={useSteady(onChange)} />;
-  };
-}
-
-export const CheckMark = ({checked}: {checked: boolean}) => (
+const CheckMark = ({checked}: {checked: boolean}) => (
   <Icon
     name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
     size={24}
@@ -83,7 +75,7 @@ export const CheckMark = ({checked}: {checked: boolean}) => (
 );
 
 /** Its box leads, or trails when the row has an icon. */
-export const CheckRow = choiceRow(props => {
+export const CheckRow = memoControl('onChange', (props: ChoiceProps) => {
   const box = <CheckMark checked={props.checked} />;
   return (
     <ListRow
@@ -94,7 +86,7 @@ export const CheckRow = choiceRow(props => {
   );
 });
 
-export const RadioRow = choiceRow(props => (
+export const RadioRow = memoControl('onChange', (props: ChoiceProps) => (
   <ListRow
     role="radio"
     {...choice(props)}
@@ -108,7 +100,7 @@ export const RadioRow = choiceRow(props => (
   />
 ));
 
-export function SwitchRow(props: ChoiceProps) {
+export const SwitchRow = memoControl('onChange', function SwitchRow(props: ChoiceProps) {
   const styles = useStyles();
   const backgroundColor = useTheme().colours[props.checked ? 'success' : 'muted'];
   const translateX = between(useMotion(Number(props.checked)), 0, 20);
@@ -118,7 +110,7 @@ export function SwitchRow(props: ChoiceProps) {
     </View>
   );
   return <ListRow role="switch" {...choice(props)} trailing={knob} />;
-}
+});
 
 /** An icon and a line: a booking's time, or its place. */
 export const IconLine = ({

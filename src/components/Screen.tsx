@@ -106,6 +106,7 @@ export const ScreenHeader = memo(function ScreenHeader({
     <Row gap={10} style={[styles.header, {paddingTop: insets.top + 12}]}>
       {!root && (
         <IconButton
+          heavy
           icon="arrow-left"
           label={t('common.back')}
           onPress={onBack ?? navigation.goBack}

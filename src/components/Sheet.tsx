@@ -68,6 +68,7 @@ function Panel({title, header, onClose, footer, unprompted, children}: SheetProp
             </Column>
             <IconButton
               bare
+              heavy
               icon="close"
               colour="muted"
               label={t('common.close')}

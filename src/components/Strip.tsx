@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {createContext, use, useEffect, useMemo, useRef, useState, type ReactNode} from 'react';
 import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {GUTTER} from '../theme';
 
@@ -8,10 +8,15 @@ interface Props<T> {
   chosen: T | null;
   /** Of each chip, at normal text size. */
   width: number;
-  children: (item: T) => ReactElement;
+  children: (item: T) => ReactNode;
 }
 
 const GAP = 8;
+
+/** Chips reach their cells past the list, which is slow to redraw and knows only their number. */
+const ChipAt = createContext<(index: number) => ReactNode>(() => null);
+
+const Cell = ({index}: {index: number}) => use(ChipAt)(index);
 
 /** A row of equal chips that scrolls sideways, and keeps the chosen one in view. */
 export function Strip<T extends string | number>({
@@ -21,11 +26,12 @@ export function Strip<T extends string | number>({
   width,
   children,
 }: Props<T>) {
-  const list = useRef<FlatList<T>>(null);
+  const list = useRef<FlatList>(null);
   const scrolled = useRef(0);
   const [room, setRoom] = useState(0);
   const cell = width * Math.max(1, useWindowDimensions().fontScale) + GAP;
   const index = chosen === null ? 0 : Math.max(0, items.indexOf(chosen));
+  const [firstIndex] = useState(index);
 
   useEffect(() => {
     const left = index * cell - scrolled.current;
@@ -36,26 +42,34 @@ export function Strip<T extends string | number>({
     });
   }, [index, cell, room]);
 
-  return (
-    <FlatList
-      ref={list}
-      horizontal
-      role="radiogroup"
-      aria-label={label}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      data={items}
-      keyExtractor={String}
-      getItemLayout={(_, at) => ({index: at, length: cell, offset: at * cell})}
-      initialNumToRender={index + 7}
-      windowSize={3}
-      onLayout={({nativeEvent}) => setRoom(nativeEvent.layout.width)}
-      onScroll={({nativeEvent}) => void (scrolled.current = nativeEvent.contentOffset.x)}
-      style={styles.strip}
-      contentContainerStyle={styles.content}
-      renderItem={({item}) => <View style={[styles.cell, {width: cell}]}>{children(item)}</View>}
-    />
+  const cells = useMemo(
+    () => (
+      <FlatList
+        ref={list}
+        horizontal
+        role="radiogroup"
+        aria-label={label}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        data={Array.from({length: items.length}, (_, at) => at)}
+        keyExtractor={String}
+        getItemLayout={(_, at) => ({index: at, length: cell, offset: at * cell})}
+        initialNumToRender={firstIndex + 7}
+        windowSize={3}
+        onLayout={({nativeEvent}) => setRoom(nativeEvent.layout.width)}
+        onScroll={({nativeEvent}) => void (scrolled.current = nativeEvent.contentOffset.x)}
+        style={styles.strip}
+        contentContainerStyle={styles.content}
+        renderItem={({item}) => (
+          <View style={[styles.cell, {width: cell}]}>
+            <Cell index={item} />
+          </View>
+        )}
+      />
+    ),
+    [label, items.length, cell, firstIndex],
   );
+  return <ChipAt value={at => items[at] !== undefined && children(items[at])}>{cells}</ChipAt>;
 }
 
 const styles = StyleSheet.create({

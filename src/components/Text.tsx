@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
 import {TYPE, useTheme, type Colour} from '../theme';
 
@@ -12,7 +13,8 @@ interface Props extends TextProps {
 /** How far the phone's text size setting can enlarge type. */
 export const MAX_TEXT_SCALE = 1.6;
 
-export function Text({kind = 'body', colour = 'text', align, grow, style, ...rest}: Props) {
+export const Text = memo(function Text(props: Props) {
+  const {kind = 'body', colour = 'text', align, grow, style, ...rest} = props;
   const color = useTheme().colours[colour];
   return (
     <NativeText
@@ -21,7 +23,7 @@ export function Text({kind = 'body', colour = 'text', align, grow, style, ...res
       style={[kinds[kind], grow ? styles.grow : styles.shrink, {color, textAlign: align}, style]}
     />
   );
-}
+});
 
 /** The small grey line under or beside something. */
 export const Caption = (props: Props) => <Text kind="caption" colour="muted" {...props} />;

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -8,19 +9,34 @@ import {
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
-  /** Keeps it looking pressed, while what it opens is being drawn. */
-  held?: boolean;
+  /** It brings up a whole screen. The press is painted first, and stays until that is drawn. */
+  heavy?: boolean;
   onPress: () => unknown;
 }
 
+const afterPaint = (work: () => void) => requestAnimationFrame(() => setTimeout(work));
+
 /** Anything that can be tapped. It is a button unless `role` says otherwise. */
-export const Touchable = ({style, held, onPress, ...rest}: TouchableProps) => (
-  <Pressable
-    role="button"
-    {...rest}
-    onPress={() => onPress()}
-    style={({pressed}) => [style, (pressed || held) && styles.pressed]}
-  />
-);
+export function Touchable({style, heavy, onPress, ...rest}: TouchableProps) {
+  const [held, setHeld] = useState(false);
+
+  function hold() {
+    if (held) return;
+    setHeld(true);
+    afterPaint(() => {
+      setHeld(false);
+      onPress();
+    });
+  }
+
+  return (
+    <Pressable
+      role="button"
+      {...rest}
+      onPress={heavy ? hold : () => onPress()}
+      style={({pressed}) => [style, (pressed || held) && styles.pressed]}
+    />
+  );
+}
 
 const styles = StyleSheet.create({pressed: {opacity: 0.7}});

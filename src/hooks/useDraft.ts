@@ -1,5 +1,5 @@
 import {replaceEqualDeep} from '@tanstack/react-query';
-import {useEffect, useMemo, useRef} from 'react';
+import {useCallback, useEffect, useMemo, useRef} from 'react';
 import {questionsFor, type Answers} from '../../domain/answers';
 import type {Category, Variant} from '../../domain/model/catalogue';
 import {addOnsFor, liveVariant, priceOf, serviceFrom} from '../../domain/pricing';
@@ -43,7 +43,7 @@ export const saveDraft = (categoryId: string, draft: Partial<Draft> & {variantId
 
 export function dropDraft(categoryId: string): void {
   drafts.update(all => ({...all, [categoryId]: undefined}));
-  draftPhotos.update(all => ({...all, [categoryId]: undefined}));
+  draftPhotos(categoryId).update(() => []);
 }
 
 function orderOf(category: Category, saved: Draft | undefined, photos: string[], now: number) {
@@ -72,18 +72,20 @@ function orderOf(category: Category, saved: Draft | undefined, photos: string[],
     price: priceOf(service, {sameDay}),
     /** What the catalogue has taken out of the draft since the customer last touched it. */
     stale: retired ? ('variantRetired' as const) : lostAddOn ? ('addOnUnavailable' as const) : null,
-    edit(change: Partial<Draft>) {
-      const next = {...draft, ...change};
-      saveDraft(category.id, {
-        ...next,
-        ...fitTo(category, liveVariant(category, next.variantId) ?? variant, next),
-      });
-    },
-    setPhotos: (next: string[]) => draftPhotos.update(all => ({...all, [category.id]: next})),
   };
 }
 
-export type Order = NonNullable<ReturnType<typeof orderOf>>;
+type OrderFacts = NonNullable<ReturnType<typeof orderOf>>;
+
+function changeDraft({category, variant, draft}: OrderFacts, change: Partial<Draft>): void {
+  const next = {...draft, ...change};
+  const chosen = liveVariant(category, next.variantId) ?? variant;
+  saveDraft(category.id, {...next, ...fitTo(category, chosen, next)});
+}
+
+export interface Order extends OrderFacts {
+  edit: (change: Partial<Draft>) => void;
+}
 
 /** A category's draft, read against today's catalogue and clock. Null if nothing there is offered. */
 export function useOrder(categoryId: string): Loading<Order | null> {
@@ -91,13 +93,18 @@ export function useOrder(categoryId: string): Loading<Order | null> {
   const {data: category, ...loading} = useCategory(categoryId);
   const saved = drafts.useStore(({value}) => value[categoryId]);
   const ready = drafts.useStore(store => store.ready);
-  const photos = draftPhotos.useStore(({value}) => value[categoryId]);
+  const photos = draftPhotos(categoryId).useStore();
   const shown = useRef<Order | null>(undefined);
+
+  const edit = useCallback((change: Partial<Draft>) => {
+    if (shown.current) changeDraft(shown.current, change);
+  }, []);
   const data = useMemo(() => {
-    const order = ready ? category && orderOf(category, saved, photos ?? [], now) : undefined;
+    if (!ready || !photos.ready) return undefined;
+    const facts = category && orderOf(category, saved, photos.value, now);
     // What an edit leaves alone stays identical, and so isn't worked out or drawn again.
-    return replaceEqualDeep(shown.current, order);
-  }, [ready, category, saved, photos, now]);
+    return replaceEqualDeep(shown.current, facts && {...facts, edit});
+  }, [ready, category, saved, photos, now, edit]);
   useEffect(() => void (shown.current = data));
   return {...loading, data};
 }

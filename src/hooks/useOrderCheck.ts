@@ -34,10 +34,11 @@ export function useOrderCheck({category, service, draft, stale, now}: Order) {
     (start: number) => blocksOf(category, service, answers, start - now)[0]?.message,
     [category, service, answers, now],
   );
-  const slotsOf = useCallback(
-    (day: Day) => slotsOn(category, service, day, now).filter(start => !blockAt(start)),
-    [category, service, now, blockAt],
-  );
+  const slotsOf = useMemo(() => {
+    const known: Record<Day, number[]> = {};
+    return (day: Day) =>
+      (known[day] ??= slotsOn(category, service, day, now).filter(start => !blockAt(start)));
+  }, [category, service, now, blockAt]);
 
   function findFault(): Fault | null {
     const onForm = (text: string, missing = false): Fault => ({
@@ -70,3 +71,5 @@ export function useOrderCheck({category, service, draft, stale, now}: Order) {
     nobodyTakingOffers: advice?.anyoneTakingOffers === false,
   };
 }
+
+export type OrderCheck = ReturnType<typeof useOrderCheck>;

@@ -1,5 +1,4 @@
 import i18next from 'i18next';
-import {initReactI18next} from 'react-i18next';
 import type {Language} from '../../domain/language';
 import {formatPesos} from '../../domain/money';
 import type allWords from './locales/en';
@@ -14,7 +13,7 @@ declare module 'i18next' {
   }
 }
 
-void i18next.use(initReactI18next).init({
+void i18next.init({
   lng: 'en',
   fallbackLng: false,
   resources: {en: {translation: en}, fil: {translation: fil satisfies typeof en}},

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import {idSchema} from '../../domain/model/basics';
 import {paymentMethodSchema} from '../../domain/model/payment';
-import {savedStore} from './savedStore';
+import {savedStore, type SavedStore} from './savedStore';
 
 // Texts have no limit here: one that is too long must survive until the customer shortens it.
 const draftSchema = z.object({
@@ -19,11 +19,17 @@ export type Draft = z.infer<typeof draftSchema>;
 /** A booking in the making, for each category. */
 export const drafts = savedStore('drafts', z.record(idSchema, draftSchema.optional()), {});
 
-/** Apart from the drafts, so that typing a note doesn't save the photos again. */
-export const draftPhotos = savedStore(
-  'draftPhotos',
-  z.record(idSchema, z.array(z.string()).optional()),
-  {},
-);
+const photoStores = new Map<string, SavedStore<string[]>>();
+
+/**
+ * A record for each category: typing a note mustn't save photos again, and Android can't read
+ * back a record of over 2 MB.
+ */
+export function draftPhotos(categoryId: string): SavedStore<string[]> {
+  const store =
+    photoStores.get(categoryId) ?? savedStore(`draftPhotos/${categoryId}`, z.array(z.string()), []);
+  photoStores.set(categoryId, store);
+  return store;
+}
 
 export const lastMethod = savedStore('lastMethod', paymentMethodSchema, 'gcash');

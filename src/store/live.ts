@@ -65,8 +65,8 @@ export function watch(uid: string, feed: Feed<unknown>): () => void {
 
   return () => {
     shared.readers -= 1;
-    // A screen that replaces another often wants the same feed within the same commit.
-    queueMicrotask(() => {
+    // The screen that takes this one's place is drawn first, and often wants the same feed.
+    setTimeout(() => {
       if (shared.readers > 0 || watches.get(key) !== shared) return;
       shared.stop();
       watches.delete(key);

@@ -27,3 +27,5 @@ export function savedStore<T>(key: string, schema: z.ZodType<T>, initial: T) {
 
   return {useStore, update};
 }
+
+export type SavedStore<T> = ReturnType<typeof savedStore<T>>;

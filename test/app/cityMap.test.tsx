@@ -2,7 +2,6 @@ import {fireEvent, render, screen} from '@testing-library/react-native';
 import {View} from 'react-native';
 import CityMap from '../../src/components/map/CityMap';
 import {ScrollLock} from '../../src/components/map/scrollLock';
-import '../../src/i18n';
 import {providePlatform} from '../../src/platform/current';
 import {Glyph} from '../../src/platform/phone/Glyph';
 

@@ -44,7 +44,7 @@ function Grid({categories: [first, ...rest]}: {categories: Category[]}) {
 
   return (
     <>
-      <Card onPress={() => open(first)} style={styles.first}>
+      <Card heavy onPress={() => open(first)} style={styles.first}>
         <Row>
           <ArtTile art={first.art} size={64} />
           <Row grow wrap spread gap={4}>
@@ -59,7 +59,7 @@ function Grid({categories: [first, ...rest]}: {categories: Category[]}) {
       <Row wrap gap={0} align="stretch" style={styles.grid}>
         {rest.map(category => (
           <Column key={category.id} style={[styles.cell, cell]}>
-            <Card gap={0} onPress={() => open(category)} style={styles.tile}>
+            <Card heavy gap={0} onPress={() => open(category)} style={styles.tile}>
               <ArtTile art={category.art} size={64} />
               <Text kind="strong" align="center" style={styles.label}>
                 {say(category.shortName)}

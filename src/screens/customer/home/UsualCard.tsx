@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import type {Booking} from '../../../../domain/model/booking';
 import {ArtTile, Caption, Column, Gradient, Row, Text} from '../../../components';
-import {useBooking} from '../../../hooks/useBookings';
+import {useBooking, useVisit} from '../../../hooks/useBookings';
 import {useUsual} from '../../../hooks/useCustomer';
 import {useRebookTerms} from '../../../hooks/useRebookTerms';
 import {useWords} from '../../../hooks/useWords';
@@ -14,6 +14,8 @@ function Usual({source}: {source: Booking}) {
   const {colours} = useTheme();
   const {t, say} = useWords();
   const words = useRebookWords(source, useRebookTerms(source).data);
+  // It is all that the sheet still lacks, which then opens without waiting for the network.
+  useVisit(source);
   return (
     <View style={styles.card}>
       <Gradient diagonal from={colours.brand} to={colours.deep} />

@@ -1,5 +1,5 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {memo, useDeferredValue, type ComponentType} from 'react';
+import {memo, type ComponentType} from 'react';
 import {StyleSheet} from 'react-native';
 import {formatPesos} from '../../../../domain/money';
 import {
@@ -10,7 +10,7 @@ import {
   Loaded,
   Page,
   Row,
-  Screen,
+  ScreenBody,
   ScreenHeader,
   Text,
   type ButtonProps,
@@ -33,35 +33,20 @@ const WhileFocused = memo(
 interface Props {
   categoryId: string;
   number: number;
-  /** Left out, it is the category's name. */
-  title?: string;
+  title: string;
   Step: Step;
 }
 
-/** One of the three booking screens, shown once its category and draft have loaded. */
-export function OrderStep({categoryId, number, title, Step}: Props) {
-  const {t, say} = useWords();
+function StepBody({categoryId, Step}: Pick<Props, 'categoryId' | 'Step'>) {
+  const {t} = useWords();
   const navigation = useNavigation();
   const focused = useIsFocused();
   const order = useOrder(categoryId);
-  // The tap that opens a step paints its header at once, and the long form follows.
-  const opened = useDeferredValue(true, false);
-
-  if (order.data) {
-    return (
-      <Page>
-        <ScreenHeader
-          title={title ?? say(order.data.category.name)}
-          subtitle={t('booking.step', {step: number})}
-        />
-        {opened && <WhileFocused Step={Step} order={order.data} focused={focused} />}
-      </Page>
-    );
-  }
+  if (order.data) return <WhileFocused Step={Step} order={order.data} focused={focused} />;
 
   const home = () => navigation.navigate('CustomerTabs', {screen: 'Home'}, {pop: true});
   return (
-    <Screen title={t('booking.book')}>
+    <ScreenBody>
       <Loaded from={order}>
         {() => (
           <EmptyState
@@ -72,7 +57,18 @@ export function OrderStep({categoryId, number, title, Step}: Props) {
           />
         )}
       </Loaded>
-    </Screen>
+    </ScreenBody>
+  );
+}
+
+/** One of the three booking screens, shown once its category and draft have loaded. */
+export function OrderStep({categoryId, number, title, Step}: Props) {
+  const {t} = useWords();
+  return (
+    <Page>
+      <ScreenHeader title={title} subtitle={t('booking.step', {step: number})} />
+      <StepBody categoryId={categoryId} Step={Step} />
+    </Page>
   );
 }
 
@@ -94,7 +90,7 @@ export function PriceFooter({
           <Text kind="heading">{formatPesos(order.price.total)}</Text>
         )}
       </Column>
-      <Button grow iconAfter="arrow-right" {...button} />
+      <Button heavy grow iconAfter="arrow-right" {...button} />
     </Row>
   );
 }

@@ -11,11 +11,18 @@ import {
   Thumbnail,
 } from '../../../components';
 import {useWords} from '../../../hooks/useWords';
-import type {StepProps} from './OrderStep';
+import {draftPhotos} from '../../../store/drafts';
 
-export function PhotoQuestion({prompt, order: {photos, setPhotos}}: StepProps & {prompt: string}) {
+interface Props {
+  categoryId: string;
+  prompt: string;
+  photos: string[];
+}
+
+export function PhotoQuestion({categoryId, prompt, photos}: Props) {
   const {t} = useWords();
   const [picking, setPicking] = useState(false);
+  const setPhotos = (next: string[]) => draftPhotos(categoryId).update(() => next);
   return (
     <Section title={prompt} aside={<Caption>{`${photos.length}/${MAX_REQUEST_PHOTOS}`}</Caption>}>
       <Row wrap gap={8}>

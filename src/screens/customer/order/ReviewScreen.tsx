@@ -7,7 +7,7 @@ import {Card, Link, Loaded, Notice, Problem, ScreenBody, Section} from '../../..
 import {useSubmit} from '../../../hooks/useCheckout';
 import {useDiscounts} from '../../../hooks/useCustomer';
 import {dropDraft} from '../../../hooks/useDraft';
-import {useOrderCheck} from '../../../hooks/useOrderCheck';
+import {useOrderCheck, type OrderCheck} from '../../../hooks/useOrderCheck';
 import {useWords} from '../../../hooks/useWords';
 import type {RouteProps} from '../../../navigation/routes';
 import {lastMethod} from '../../../store/drafts';
@@ -17,37 +17,36 @@ import {OrderStep, type StepProps} from './OrderStep';
 import {SubmitButton} from './SubmitButton';
 import {Summary} from './Summary';
 
-function Review({order}: StepProps) {
+const useMethod = () => lastMethod.useStore(({value}) => value);
+
+const MethodChoice = () => (
+  <MethodList method={useMethod()} onChange={picked => lastMethod.update(() => picked)} />
+);
+
+interface FooterProps extends StepProps, Pick<OrderCheck, 'address' | 'fault'> {
+  total: number;
+  loaded: boolean;
+}
+
+function PayFooter({order, address, fault, total, loaded}: FooterProps) {
   const {category, service, draft, photos, sameDay} = order;
   const {day: _day, scheduledAt, ...choices} = draft;
-  const {t, when} = useWords();
+  const {t} = useWords();
   const navigation = useNavigation();
-  const method = lastMethod.useStore(({value}) => value);
-  const discounts = useDiscounts();
-  const {address, fault, taken, nobodyTakingOffers} = useOrderCheck(order);
+  const method = useMethod();
   const submit = useSubmit(() => dropDraft(category.id));
-
-  const appliedDiscount = nextDiscount(discounts.data ?? []);
-  const price = priceOf(service, {sameDay, discount: appliedDiscount});
-  const gender = genderOf(category, service, draft.answers);
-  const loaded = address !== undefined && discounts.data !== undefined;
 
   function send() {
     if (!address || !scheduledAt) return;
     void submit.run({
       ...choices,
+      ...{total, scheduledAt, sameDay, address, photos, method},
       categoryId: category.id,
       rebookOf: null,
-      total: price.total,
-      scheduledAt,
-      sameDay,
-      address,
-      photos,
-      method,
     });
   }
 
-  const footer = (
+  return (
     <>
       {loaded && fault ? (
         <Problem text={fault.text}>
@@ -64,7 +63,7 @@ function Review({order}: StepProps) {
       )}
       <SubmitButton
         service={service}
-        total={price.total}
+        total={total}
         method={method}
         busy={submit.busy}
         disabled={!loaded || !!fault}
@@ -72,6 +71,20 @@ function Review({order}: StepProps) {
       />
     </>
   );
+}
+
+function Review({order}: StepProps) {
+  const {category, service, draft, sameDay} = order;
+  const {scheduledAt} = draft;
+  const {t, when} = useWords();
+  const discounts = useDiscounts();
+  const {address, fault, taken, nobodyTakingOffers} = useOrderCheck(order);
+
+  const appliedDiscount = nextDiscount(discounts.data ?? []);
+  const price = priceOf(service, {sameDay, discount: appliedDiscount});
+  const gender = genderOf(category, service, draft.answers);
+  const loaded = address !== undefined && discounts.data !== undefined;
+  const footer = <PayFooter {...{order, address, fault, loaded}} total={price.total} />;
 
   return (
     <ScreenBody offlineText={t('booking.offline')} footer={footer}>
@@ -106,7 +119,7 @@ function Review({order}: StepProps) {
       {price.total > 0 && (
         <Section title={t('booking.payWith')}>
           <Card list>
-            <MethodList method={method} onChange={picked => lastMethod.update(() => picked)} />
+            <MethodChoice />
           </Card>
         </Section>
       )}

@@ -1,7 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {effectsOf, isRequired, questionsFor, type Answers} from '../../../../domain/answers';
+import {
+  effectsOf,
+  isRequired,
+  picksPro,
+  questionsFor,
+  type Answers,
+} from '../../../../domain/answers';
 import type {Category} from '../../../../domain/model/catalogue';
 import {MAX_ANSWER_LENGTH} from '../../../../domain/policy';
 import {addOnsFor} from '../../../../domain/pricing';
@@ -10,25 +16,22 @@ import {
   Caption,
   Card,
   Column,
-  Divider,
   Drawing,
-  Icon,
-  ListRow,
   Notice,
   Problem,
   Row,
   ScreenBody,
   Text,
 } from '../../../components';
+import {useCategory} from '../../../hooks/useCatalogue';
 import {useSteady} from '../../../hooks/useSteady';
 import {useWords} from '../../../hooks/useWords';
 import type {RouteProps} from '../../../navigation/routes';
 import {GUTTER, RADIUS, TILES} from '../../../theme';
-import {AboutSheet} from './AboutSheet';
 import {AddOns, SameDaySwitch} from './AddOns';
+import {Extras, optionalQuestions} from './Extras';
 import {HealthSheet} from './HealthSheet';
 import {OrderStep, PriceFooter, type StepProps} from './OrderStep';
-import {PhotoQuestion} from './PhotoQuestion';
 import {answersFit, QuestionField} from './Questions';
 import {VariantPicker} from './VariantPicker';
 
@@ -51,19 +54,14 @@ function ServiceDetail({order}: StepProps) {
   const {category, variant, service, draft, edit} = order;
   const {t, say, when} = useWords();
   const navigation = useNavigation();
-  const [sheet, setSheet] = useState<'about' | 'health' | null>(null);
+  const [askingHealth, setAskingHealth] = useState(false);
   const pickVariant = useSteady((variantId: string) => edit({variantId}));
 
   const questions = questionsFor(category, variant.id);
   const required = questions.filter(isRequired);
-  const matching = questions.filter(({options}) => options.some(({gender}) => gender));
-  const optional = questions.filter(question => ![...required, ...matching].includes(question));
-  const [unfolded, setUnfolded] = useState(
-    () => order.photos.length > 0 || optional.some(({id}) => id in draft.answers),
-  );
   const asked = {service, answers: draft.answers, onChange: (answers: Answers) => edit({answers})};
 
-  const block = optional
+  const block = optionalQuestions(category, variant.id)
     .flatMap(question => effectsOf(question, service, draft.answers))
     .find(({kind}) => kind === 'block');
   const tooLong =
@@ -72,7 +70,7 @@ function ServiceDetail({order}: StepProps) {
   const problem = block ? say(block.message) : tooLong;
 
   function goOn(answers: Answers) {
-    setSheet(null);
+    setAskingHealth(false);
     edit({answers});
     navigation.navigate('BookingForm', {categoryId: category.id});
   }
@@ -93,7 +91,7 @@ function ServiceDetail({order}: StepProps) {
         }
         label={t('booking.chooseTime')}
         disabled={!!problem}
-        onPress={() => (required.length > 0 ? setSheet('health') : goOn(draft.answers))}
+        onPress={() => (required.length > 0 ? setAskingHealth(true) : goOn(draft.answers))}
       />
     </>
   );
@@ -122,7 +120,7 @@ function ServiceDetail({order}: StepProps) {
           />
         </Card>
       )}
-      {matching.map(question => (
+      {questions.filter(picksPro).map(question => (
         <QuestionField key={question.id} question={question} {...asked} />
       ))}
       <AddOns
@@ -130,49 +128,25 @@ function ServiceDetail({order}: StepProps) {
         chosen={draft.addOnIds}
         onChange={addOnIds => edit({addOnIds})}
       />
-
-      <Card list>
-        <ListRow
-          icon="information-outline"
-          title={t('booking.about.open')}
-          onPress={() => setSheet('about')}
+      <Extras order={order} />
+      {askingHealth && (
+        <HealthSheet
+          questions={required}
+          {...asked}
+          onDone={goOn}
+          onClose={() => setAskingHealth(false)}
         />
-        {optional.length > 0 && (
-          <>
-            <Divider />
-            <ListRow
-              icon="comment-text-outline"
-              title={t('booking.more')}
-              detail={t('booking.optional', {
-                topics: optional.map(({label}) => say(label).toLowerCase()).join(', '),
-              })}
-              aria-expanded={unfolded}
-              trailing={<Icon name={unfolded ? 'chevron-up' : 'chevron-down'} />}
-              onPress={() => setUnfolded(!unfolded)}
-            />
-          </>
-        )}
-      </Card>
-      {unfolded &&
-        optional.map(question =>
-          question.type === 'photo' ? (
-            <PhotoQuestion key={question.id} prompt={say(question.prompt)} order={order} />
-          ) : (
-            <QuestionField key={question.id} question={question} {...asked} />
-          ),
-        )}
-
-      {sheet === 'about' && <AboutSheet category={category} onClose={() => setSheet(null)} />}
-      {sheet === 'health' && (
-        <HealthSheet questions={required} {...asked} onDone={goOn} onClose={() => setSheet(null)} />
       )}
     </ScreenBody>
   );
 }
 
-export const ServiceScreen = ({route}: RouteProps<'Service'>) => (
-  <OrderStep {...route.params} number={1} Step={ServiceDetail} />
-);
+export function ServiceScreen({route: {params}}: RouteProps<'Service'>) {
+  const {t, say} = useWords();
+  const category = useCategory(params.categoryId).data;
+  const title = category ? say(category.name) : t('booking.book');
+  return <OrderStep {...params} number={1} title={title} Step={ServiceDetail} />;
+}
 
 const styles = StyleSheet.create({
   hero: {paddingHorizontal: GUTTER, paddingVertical: 10, borderRadius: RADIUS.card},

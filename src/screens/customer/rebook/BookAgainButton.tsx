@@ -1,4 +1,4 @@
-import {useState, useTransition} from 'react';
+import {useState} from 'react';
 import type {Booking} from '../../../../domain/model/booking';
 import {Button, type ButtonProps} from '../../../components';
 import {useWords} from '../../../hooks/useWords';
@@ -8,15 +8,14 @@ import {BookAgainSheet} from './BookAgainSheet';
 export function BookAgainButton({source, ...button}: {source: Booking} & Partial<ButtonProps>) {
   const {t} = useWords();
   const [open, setOpen] = useState(false);
-  const [opening, startOpening] = useTransition();
   return (
     <>
       <Button
+        heavy
         icon="repeat"
         label={t('rebook.open')}
         {...button}
-        held={opening}
-        onPress={() => startOpening(() => setOpen(true))}
+        onPress={() => setOpen(true)}
       />
       {open && <BookAgainSheet source={source} onClose={() => setOpen(false)} />}
     </>

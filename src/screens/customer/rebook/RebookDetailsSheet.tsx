@@ -1,4 +1,4 @@
-import {questionsFor, type Answers} from '../../../../domain/answers';
+import {picksPro, questionsFor, type Answers} from '../../../../domain/answers';
 import {MAX_NOTES_LENGTH} from '../../../../domain/policy';
 import {addOnsFor, liveVariant, serviceFrom} from '../../../../domain/pricing';
 import {Button, Field, Section, Sheet} from '../../../components';
@@ -30,10 +30,7 @@ function Choices({again}: {again: BookAgain}) {
       <AddOns addOns={addOns} chosen={choice.addOnIds} onChange={addOnIds => change({addOnIds})} />
       {questionsFor(category, variant.id)
         // The pro is already chosen, and health is asked at the end.
-        .filter(
-          ({type, health, options}) =>
-            type !== 'photo' && !health && !options.some(({gender}) => gender),
-        )
+        .filter(each => each.type !== 'photo' && !each.health && !picksPro(each))
         .map(question => (
           <QuestionField key={question.id} question={question} {...asked} />
         ))}
