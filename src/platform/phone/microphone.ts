@@ -16,7 +16,8 @@ function microphone(stream: MediaStream): Microphone {
     setMuted(muted) {
       for (const track of stream.getTracks()) track.enabled = !muted;
     },
-    setSpeaker: on => InCallManager.setForceSpeakerphoneOn(on),
+    // Null, which its types leave out, is the default route. False would abandon a headset.
+    setSpeaker: on => InCallManager.setForceSpeakerphoneOn((on || null) as boolean),
     close() {
       connection?.close();
       stream.release();
