@@ -126,9 +126,11 @@ export const ScreenHeader = memo(function ScreenHeader({
   );
 });
 
+export const Footer = ({children}: {children: ReactNode}) => (
+  <View style={[useStyles().footer, {paddingBottom: useFootRoom()}]}>{children}</View>
+);
+
 export function ScreenBody({footer, fixed, offlineText, scrollRef, children}: BodyProps) {
-  const styles = useStyles();
-  const footRoom = useFootRoom();
   const content = useContentStyle();
   const [locked, setLocked] = useState(false);
 
@@ -148,7 +150,7 @@ export function ScreenBody({footer, fixed, offlineText, scrollRef, children}: Bo
           <ScrollLock value={setLocked}>{children}</ScrollLock>
         </ScrollView>
       )}
-      {!!footer && <View style={[styles.footer, {paddingBottom: footRoom}]}>{footer}</View>}
+      {!!footer && <Footer>{footer}</Footer>}
     </>
   );
 }

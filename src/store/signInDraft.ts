@@ -1,6 +1,9 @@
 import * as z from 'zod';
 import {create} from 'zustand';
 import {contactSchema} from '../../domain/model/contact';
+import {CODE_LIFE, RESEND_WAIT} from '../../domain/signIn';
+import {platform} from '../platform/current';
+import {serverNow} from '../services/clock';
 import {DEVICE, readSaved, save} from '../services/storage';
 
 const draftSchema = z.object({
@@ -20,7 +23,12 @@ export async function loadSignInDraft(): Promise<void> {
 
 export function setSignInDraft(change: Partial<Draft>): void {
   useSignInDraft.setState(change);
-  void save(DEVICE, 'signIn', useSignInDraft.getState());
+  save(DEVICE, 'signIn', useSignInDraft.getState()).catch(platform().reportCrash);
+}
+
+export function awaitsCode(): boolean {
+  const {sent} = useSignInDraft.getState();
+  return !!sent && serverNow() < sent.resendAt - RESEND_WAIT + CODE_LIFE;
 }
 
 export function takeReferralCode(): string {

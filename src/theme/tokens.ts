@@ -81,6 +81,9 @@ export const THEMES = {
 
 export type Theme = (typeof THEMES)['light'];
 
+/** On Sign-in, deeper than the wash behind other screens, so that the skyline stands in a real sky. */
+export const DAY_SKY = {from: '#9CCBF7', to: '#E3F1FD'};
+
 export const TILES: Record<Art, string> = {
   cleaning: '#DCEBFA',
   laundry: '#D5F1EE',

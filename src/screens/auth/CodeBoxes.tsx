@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {TextInput, View} from 'react-native';
 import {CODE_DIGITS, codeDigits} from '../../../domain/signIn';
 import {Caption, Column, Row, Text} from '../../components';
+import {useSpoken} from '../../hooks/useSpoken';
 import {useWords} from '../../hooks/useWords';
 import {RADIUS, themed} from '../../theme';
 
@@ -16,6 +17,7 @@ export function CodeBoxes({value, error, onChange}: Props) {
   const styles = useStyles();
   const {t} = useWords();
   const [focused, setFocused] = useState(false);
+  useSpoken(error);
   const active = focused ? Math.min(value.length, CODE_DIGITS - 1) : null;
 
   function type(text: string) {
@@ -53,9 +55,11 @@ export function CodeBoxes({value, error, onChange}: Props) {
         />
       </View>
       {!!error && (
-        <Caption role="alert" colour="danger">
-          {error}
-        </Caption>
+        <Row aria-live="polite">
+          <Caption role="alert" colour="danger">
+            {error}
+          </Caption>
+        </Row>
       )}
     </Column>
   );

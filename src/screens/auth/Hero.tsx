@@ -3,10 +3,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Chip, Column, Drawing, Gradient, Skyline, Text, useWide} from '../../components';
 import {useWords} from '../../hooks/useWords';
 import {setPreferences} from '../../store/preferences';
-import {COLUMN, GUTTER, useTheme} from '../../theme';
+import {COLUMN, DAY_SKY, GUTTER, useTheme} from '../../theme';
 
-/** Deeper than the wash behind other screens, so that the skyline stands in a real sky. */
-const DAY_SKY = {from: '#9CCBF7', to: '#E3F1FD'};
 const SHORT_WINDOW = 760;
 
 export function Hero() {

@@ -1,6 +1,5 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {contactKindSchema, type ContactKind} from '../../../domain/model/contact';
 import {
   Button,
@@ -8,56 +7,40 @@ import {
   Chip,
   ChipGroup,
   Column,
+  Footer,
   Link,
   Notice,
   Page,
   Row,
   Skeleton,
   Text,
+  useFootRoom,
 } from '../../components';
 import {useWaysIn} from '../../hooks/useSignIn';
 import {useWords} from '../../hooks/useWords';
 import type {RouteProps} from '../../navigation/routes';
 import {useOnline} from '../../store/connection';
-import {useSignInDraft} from '../../store/signInDraft';
+import {awaitsCode, useSignInDraft} from '../../store/signInDraft';
 import {GUTTER} from '../../theme';
 import {ReferralField} from './fields';
 import {Hero} from './Hero';
-import {EmailForm, PhoneForm} from './SignInForms';
 import {Unanswered} from './Unanswered';
+import {useEmailForm, usePhoneForm} from './useSignInForms';
 
-function WaysIn() {
-  const {t, explain} = useWords();
-  const online = useOnline();
-  const {data: ways, error, retry} = useWaysIn();
-  const [kind, setKind] = useState<ContactKind>('phone');
-  const [phone, setPhone] = useState('');
-  const [email, setEmail] = useState('');
-
-  if (!ways && error)
-    return <Unanswered action={{error: explain(error), refusal: null}} onRetry={retry} />;
-  if (!ways) return online && <Skeleton rows={2} />;
+function KindChoice({kind, onChange}: {kind: ContactKind; onChange: (kind: ContactKind) => void}) {
+  const {t} = useWords();
   return (
-    <>
-      {ways.sms && (
-        <ChipGroup label={t('auth.title')} columns={2}>
-          {contactKindSchema.options.map(each => (
-            <Chip
-              key={each}
-              grow
-              label={t(`auth.${each}`)}
-              selected={each === kind}
-              onPress={() => setKind(each)}
-            />
-          ))}
-        </ChipGroup>
-      )}
-      {ways.sms && kind === 'phone' ? (
-        <PhoneForm value={phone} onChange={setPhone} />
-      ) : (
-        <EmailForm value={email} onChange={setEmail} canMail={ways.mail} />
-      )}
-    </>
+    <ChipGroup label={t('auth.title')} columns={2}>
+      {contactKindSchema.options.map(each => (
+        <Chip
+          key={each}
+          grow
+          label={t(`auth.${each}`)}
+          selected={each === kind}
+          onPress={() => onChange(each)}
+        />
+      ))}
+    </ChipGroup>
   );
 }
 
@@ -79,9 +62,18 @@ function Referral() {
 }
 
 export function SignInScreen({navigation}: RouteProps<'SignIn'>) {
-  const {t} = useWords();
+  const {t, explain} = useWords();
   const online = useOnline();
-  const {bottom} = useSafeAreaInsets();
+  const footRoom = useFootRoom();
+  const {data: ways, error, retry} = useWaysIn();
+  const [kind, setKind] = useState<ContactKind>('phone');
+  const forms = {phone: usePhoneForm(), email: useEmailForm(!!ways?.mail)};
+  const form = ways && forms[ways.sms ? kind : 'email'];
+
+  // A phone may have closed the app while its owner was reading the code.
+  useEffect(() => {
+    if (navigation.isFocused() && awaitsCode()) navigation.navigate('Code');
+  }, [navigation]);
 
   return (
     <Page>
@@ -96,13 +88,20 @@ export function SignInScreen({navigation}: RouteProps<'SignIn'>) {
             {t('auth.title')}
           </Text>
           <Notice tone="warning" icon="cloud-off-outline" text={!online && t('auth.offline')} />
-          <WaysIn />
+          {!ways &&
+            (error ? (
+              <Unanswered action={{error: explain(error), refusal: null}} onRetry={retry} />
+            ) : (
+              online && <Skeleton rows={2} />
+            ))}
+          {ways?.sms && <KindChoice kind={kind} onChange={setKind} />}
+          {form?.fields}
           <Referral />
         </Column>
         <Column
           gap={4}
           align="center"
-          style={{paddingBottom: bottom + GUTTER, paddingHorizontal: GUTTER}}
+          style={{paddingHorizontal: GUTTER, paddingBottom: form ? GUTTER : footRoom}}
         >
           <Caption align="center">{t('auth.agree')}</Caption>
           <Row gap={20}>
@@ -114,6 +113,7 @@ export function SignInScreen({navigation}: RouteProps<'SignIn'>) {
           </Row>
         </Column>
       </ScrollView>
+      {form && <Footer>{form.footer}</Footer>}
     </Page>
   );
 }

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useRef, useState} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import type {TextInput} from 'react-native';
 import type {Contact} from '../../../domain/model/contact';
 import {Button, Column, Row} from '../../components';
@@ -8,10 +8,10 @@ import {useWords} from '../../hooks/useWords';
 import {ContactField, PasswordField} from './fields';
 import {refusalOf, Unanswered} from './Unanswered';
 
-/** The screen holds the text, so that switching between the two forms loses nothing. */
-interface Props {
-  value: string;
-  onChange: (text: string) => void;
+/** The screen keeps both forms, so that switching between them loses nothing. */
+interface Form {
+  fields: ReactNode;
+  footer: ReactNode;
 }
 
 function useSendCode(contact: Contact, reset = false) {
@@ -23,15 +23,16 @@ function useSendCode(contact: Contact, reset = false) {
   return {...send, run};
 }
 
-export function PhoneForm({value, onChange}: Props) {
+export function usePhoneForm(): Form {
   const {t} = useWords();
+  const [value, setValue] = useState('');
   const send = useSendCode({kind: 'phone', value});
   function type(text: string) {
-    onChange(text);
+    setValue(text);
     send.clear();
   }
-  return (
-    <>
+  return {
+    fields: (
       <ContactField
         hideLabel
         kind="phone"
@@ -40,14 +41,19 @@ export function PhoneForm({value, onChange}: Props) {
         onChangeText={type}
         onSubmitEditing={send.run}
       />
-      <Unanswered action={send} onRetry={send.run} />
-      <Button label={t('auth.sendCode')} busy={send.busy} onPress={send.run} />
-    </>
-  );
+    ),
+    footer: (
+      <>
+        <Unanswered action={send} onRetry={send.run} />
+        <Button label={t('auth.sendCode')} busy={send.busy} onPress={send.run} />
+      </>
+    ),
+  };
 }
 
-export function EmailForm({value, onChange, canMail}: Props & {canMail: boolean}) {
+export function useEmailForm(canMail: boolean): Form {
   const {t} = useWords();
+  const [value, setValue] = useState('');
   const passwordInput = useRef<TextInput>(null);
   const [password, setPassword] = useState('');
   const [isNew, setIsNew] = useState(false);
@@ -69,7 +75,17 @@ export function EmailForm({value, onChange, canMail}: Props & {canMail: boolean}
     setIsNew(!isNew);
   }
 
-  return (
+  const footer = (
+    <>
+      <Unanswered action={failed} onRetry={failed.run} />
+      <Button
+        label={t(isNew ? 'auth.signUp' : 'auth.signIn')}
+        busy={byPassword.busy}
+        onPress={() => take(byPassword)}
+      />
+    </>
+  );
+  const fields = (
     <>
       <ContactField
         kind="email"
@@ -77,7 +93,7 @@ export function EmailForm({value, onChange, canMail}: Props & {canMail: boolean}
         value={value}
         error={aboutPassword ? null : refusalOf(failed)}
         onChange={clear}
-        onChangeText={onChange}
+        onChangeText={setValue}
         onSubmitEditing={() => passwordInput.current?.focus()}
       />
       <PasswordField
@@ -89,13 +105,7 @@ export function EmailForm({value, onChange, canMail}: Props & {canMail: boolean}
         onChangeText={setPassword}
         onSubmitEditing={() => take(byPassword)}
       />
-      <Unanswered action={failed} onRetry={failed.run} />
       <Column gap={4}>
-        <Button
-          label={t(isNew ? 'auth.signUp' : 'auth.signIn')}
-          busy={byPassword.busy}
-          onPress={() => take(byPassword)}
-        />
         <Row wrap gap={0}>
           <Button
             small
@@ -127,4 +137,5 @@ export function EmailForm({value, onChange, canMail}: Props & {canMail: boolean}
       </Column>
     </>
   );
+  return {fields, footer};
 }
