@@ -1,7 +1,7 @@
 /** An address in the making: how the customer's words, pin and answers add up to a place. */
-import {distance} from '@turf/distance';
 import * as z from 'zod';
 import type {PinDescription, PlaceMatch, PlaceSearch} from './api/places';
+import {kmBetween} from './geo/distance';
 import {CITY_CENTRES} from './geo/districts';
 import {addressSchema, pointSchema, type Address, type Locality, type Point} from './model/address';
 import {idSchema} from './model/basics';
@@ -93,10 +93,7 @@ export function followText(draft: AddressDraft, search: PlaceSearch | undefined)
 
 function agrees(match: PlaceMatch, pin: Point, nearby: string[]): boolean {
   const wholeCity = CITY_CENTRES.some(({lat, lng}) => lat === match.lat && lng === match.lng);
-  return (
-    nearby.includes(match.city) &&
-    (wholeCity || distance([match.lng, match.lat], [pin.lng, pin.lat]) <= SAME_DISTRICT_KM)
-  );
+  return nearby.includes(match.city) && (wholeCity || kmBetween(match, pin) <= SAME_DISTRICT_KM);
 }
 
 export interface PinVerdict {

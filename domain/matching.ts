@@ -1,4 +1,4 @@
-import {distance} from '@turf/distance';
+import {kmBetween} from './geo/distance';
 import type {Point} from './model/address';
 import type {Gender} from './model/basics';
 import type {Booking} from './model/booking';
@@ -31,8 +31,6 @@ export const jobOf = (booking: Booking, point: Point, customer: Customer): Job =
   withdrawnIds: booking.withdrawals.map(({providerId}) => providerId),
   askedForId: booking.askedFor?.id ?? null,
 });
-
-export const kmBetween = (a: Point, b: Point): number => distance([a.lng, a.lat], [b.lng, b.lat]);
 
 export const kmFromHome = ({homeLat: lat, homeLng: lng}: Provider, point: Point): number | null =>
   lat === null || lng === null ? null : kmBetween({lat, lng}, point);

@@ -1,8 +1,8 @@
 import type {Language} from './language';
+import {freeChangeEnds} from './lifecycle/transitions';
 import type {Notification, NotificationKind} from './model/notification';
 import type {Role} from './model/user';
 import {formatPesos} from './money';
-import {FREE_CHANGE_NOTICE} from './policy';
 import {timeText} from './timeText';
 
 type Lines = Record<Language, [title: string, body: string]>;
@@ -167,7 +167,7 @@ export function notificationText(
     title,
     body: body
       .replace('{amount}', formatPesos(amount ?? 0))
-      .replace('{deadline}', booking ? when.time(booking.scheduledAt - FREE_CHANGE_NOTICE) : ''),
+      .replace('{deadline}', booking ? when.time(freeChangeEnds(booking)) : ''),
     about: booking && `${booking.name[language]} · ${when.dayAndTime(booking.scheduledAt)}`,
   };
 }

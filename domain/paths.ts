@@ -11,7 +11,7 @@ import type {
 } from './model/customer';
 import type {Payout} from './model/earnings';
 import type {Notification} from './model/notification';
-import type {Offer} from './model/offer';
+import type {PastOffer} from './model/offer';
 import type {BusinessSettings, Case, LogEntry} from './model/operations';
 import type {Payment} from './model/payment';
 import type {ProCard, Provider} from './model/provider';
@@ -55,7 +55,7 @@ export const paths = {
   health: (bookingId: string): Path<Health> => `bookings/${bookingId}/private/health`,
   requestPhoto: under<RequestPhoto>('bookings', 'requestPhotos'),
   withdrawal: under<Withdrawal>('bookings', 'withdrawals'),
-  offer: top<Offer>('offers'),
+  pastOffer: top<PastOffer>('offers'),
   payment: top<Payment>('payments'),
   rating: top<Rating>('ratings'),
   case: top<Case>('cases'),

@@ -4,6 +4,8 @@ import {DAY, HOUR, MINUTE, SECOND} from './time';
 // Booking
 export const BOOKING_DAYS = 30;
 export const SLOT_MINUTES = 30;
+/** With more pros than this in a category, some pro is taken to be free at any time. */
+export const SLOT_PROS = 24;
 export const SAME_DAY_CUTOFF_MINUTE = 12 * 60;
 export const FREE_CHANGE_NOTICE = 2 * HOUR;
 export const SET_OFF_LEAD = 3 * HOUR;
@@ -11,7 +13,11 @@ export const START_LEAD = HOUR;
 export const EVE_REMINDER_HOUR = 18;
 export const SOON_REMINDER_LEAD = 3 * HOUR;
 export const OVERRUN_PATIENCE = 2 * HOUR;
+/** How long a case that staff closed stays closed, if its cause lasts. */
+export const CASE_RESPITE = 2 * HOUR;
 export const HABIT_VISITS = 6;
+/** "Your usual" is chosen among this many. */
+export const RECENT_PROS = 8;
 export const MAX_OPEN_BOOKINGS = 10;
 export const SUBMIT_RATE = {count: 20, per: HOUR};
 export const HELP_RATE = {count: 10, per: HOUR};

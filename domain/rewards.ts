@@ -12,7 +12,7 @@ const DISCOUNT_AMOUNTS = {loyalty: LOYALTY_DISCOUNT, referral: REFERRAL_DISCOUNT
 export const tallyOf = (customer: Customer): number =>
   customer.completedCount + customer.rewardedReferrals;
 
-export function issueDiscount(records: Records, userId: string, kind: Discount['kind']): void {
+function issueDiscount(records: Records, userId: string, kind: Discount['kind']): void {
   const id = records.newId();
   records.put(paths.discount(id), {
     id,

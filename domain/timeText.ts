@@ -75,6 +75,9 @@ export function timeText(language: Language) {
     day,
     /** "Sat, 9 Jan · 7:00 PM" */
     dayAndTime: (at: number, now?: number) => `${day(dayOf(at), now)} · ${time(at)}`,
+    /** "9 Jan, 7:00 PM", or today's time alone. */
+    stamp: (at: number, now: number) =>
+      dayOf(at) === dayOf(now) ? time(at) : `${date(dayOf(at))}, ${time(at)}`,
     /** "1 h 45 min" */
     length: (minutes: number) =>
       [

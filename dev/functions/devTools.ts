@@ -2,12 +2,23 @@
 import {onRequest} from 'firebase-functions/https';
 import {REGION} from '../../domain/api/region';
 import type {Booking} from '../../domain/model/booking';
-import type {Offer} from '../../domain/model/offer';
+import type {PastOffer} from '../../domain/model/offer';
+import type {Provider} from '../../domain/model/provider';
 import {paths} from '../../domain/paths';
+import type {Context} from '../../functions/src/core/context';
 import {list, read} from '../../functions/src/core/store';
 import type {Server} from '../../functions/src/server';
 import {checkoutPage} from '../standIns/checkoutPage';
 import type {StandIns} from '../standIns/onStack';
+
+async function lastOffered({db}: Context): Promise<string | undefined> {
+  const [pros, past] = await Promise.all([
+    list<Provider>(db.collection('providers')),
+    list<PastOffer>(db.collection('offers').orderBy('createdAt', 'desc').limit(1)),
+  ]);
+  const all = [...pros.flatMap(({offers}) => offers), ...past];
+  return all.sort((a, b) => b.createdAt - a.createdAt)[0]?.bookingId;
+}
 
 function toolsOn(server: Server, {clock, inbox}: StandIns) {
   return {
@@ -23,8 +34,7 @@ function toolsOn(server: Server, {clock, inbox}: StandIns) {
     /** The booking on screen, or else the one offered last. */
     async job(bookingId: string) {
       const context = await server.context();
-      const offers = context.db.collection('offers').orderBy('createdAt', 'desc').limit(1);
-      const id = bookingId || (await list<Offer>(offers))[0]?.bookingId;
+      const id = bookingId || (await lastOffered(context));
       const booking: Booking | null = id ? await read(context, paths.booking(id)) : null;
       if (!booking) return null;
       const proId = booking.providerId ?? booking.round?.offer?.providerId ?? null;

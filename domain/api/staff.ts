@@ -87,6 +87,8 @@ export const staffActions = {
     ['staff'],
     z.object({caseId: idSchema, answer: z.string().trim().min(1).max(MAX_HELP_LENGTH)}),
   ),
+  /** How many messages and erasures keep failing. */
+  failingWork: action(['staff'], z.object({})).returns<number>(),
   /** Null when nobody has that phone or e-mail. */
   findBookings: action(['staff'], search).returns<BookingMatch | null>(),
   /** The ids of pros with that phone or e-mail, or whose name or business starts so. */

@@ -1,6 +1,6 @@
 /** A booking's timeline with what only staff may know: which pro each step concerns, and why. */
 import type {Booking, TimelineEntry, Withdrawal} from '../model/booking';
-import type {DeclineReason, Offer} from '../model/offer';
+import type {DeclineReason, PastOffer} from '../model/offer';
 
 export interface HistoryEntry extends TimelineEntry {
   providerId?: string | null;
@@ -10,13 +10,13 @@ export interface HistoryEntry extends TimelineEntry {
 
 export function historyOf(
   booking: Booking,
-  offers: Offer[],
+  offers: PastOffer[],
   withdrawals: Withdrawal[],
 ): HistoryEntry[] {
   const {timeline, round, quote, cancellation} = booking;
   const unclaimed = new Set(offers);
 
-  function offerClosed(status: Offer['status'], at: number) {
+  function offerClosed(status: PastOffer['status'], at: number) {
     const offer = [...unclaimed].find(each => each.status === status && each.closedAt === at);
     if (offer) unclaimed.delete(offer);
     return {providerId: offer?.providerId, declineReason: offer?.declineReason};

@@ -14,7 +14,16 @@ import {pay, paymentsOf, pendingCalls, retryMoney, settlePayments} from './money
 import {gatewayAnswered} from './paying';
 import {phaseOf} from './phase';
 import {visitEntries} from './progress';
-import {accept, assign, decline, leaveUnmatched, match, offerFailed, withdraw} from './rounds';
+import {
+  accept,
+  assign,
+  decline,
+  leaveUnmatched,
+  match,
+  offerFailed,
+  proChanged,
+  withdraw,
+} from './rounds';
 import {TRANSITIONS, whyNot} from './transitions';
 import {reviewMoney, reviewPro, reviewProgress} from './troubles';
 import {approveQuote, arrive, deliver, quote, setOff, start} from './visit';
@@ -51,9 +60,9 @@ const EFFECTS: ByEvent<void> = {
   refund,
   retryMoney,
   settleByHand,
+  proChanged,
   remind,
   // For these, `withConsequences` does all there is to do.
-  proChanged: () => {},
   holdEnding: () => {},
   timePassed: () => {},
 };
@@ -72,7 +81,7 @@ const ALREADY_DONE: Partial<ByEvent<boolean>> = {
   choose: sameRequest,
   approveQuote: sameRequest,
   accept: ({booking, actor}) => booking.open && booking.providerId === actor.id,
-  decline: ({records}, {offerId}) => records.get(paths.offer(offerId)).status === 'declined',
+  decline: ({records}, {offerId}) => records.find(paths.pastOffer(offerId))?.status === 'declined',
   assign: ({booking}, {providerId}) => booking.open && booking.providerId === providerId,
   reschedule: ({booking}, {scheduledAt}) => booking.open && booking.scheduledAt === scheduledAt,
   cancel: cancelled,
@@ -101,12 +110,18 @@ const CHANGES_MADE: Partial<Record<EventType, (booking: Booking) => number>> = {
   quote: booking => countOf(booking, 'quoted'),
 };
 
-function checkActor({booking, records, actor}: Change, event: BookingEvent): void {
-  const offered = 'offerId' in event ? records.find(paths.offer(event.offerId)) : null;
+function proOffered({booking: {id, round}, records}: Change, offerId: string) {
+  if (round?.offer?.id === offerId) return round.offer.providerId;
+  const past = records.find(paths.pastOffer(offerId));
+  return past?.bookingId === id ? past.providerId : null;
+}
+
+function checkActor(change: Change, event: BookingEvent): void {
+  const {booking, actor} = change;
   const parts = {
     customer: actor.role === 'customer' && actor.id === booking.customerId,
     pro: actor.role === 'pro' && actor.id === booking.providerId,
-    offeredPro: offered?.bookingId === booking.id && offered.providerId === actor.id,
+    offeredPro: 'offerId' in event && proOffered(change, event.offerId) === actor.id,
     staff: actor.role === 'staff',
     server: actor.role === 'server',
   };
@@ -129,6 +144,7 @@ export function withConsequences(change: Change, effect: () => void): void {
   reviewPro(change);
   reviewProgress(change);
   booking.chatOpen = (booking.open || booking.chatOpen) && isChatOpen(booking, now);
+  if (!booking.open && !booking.chatOpen) booking.customerName = '';
   booking.dueAt = nextDeadline(booking);
 }
 

@@ -1,9 +1,11 @@
 /** The customer's changes of plan: another time, another pro, or a word with staff. */
 import {answersFrom, recordAnswers} from '../answers';
 import {isFree, obstaclesOf, servesCategory} from '../matching';
+import type {Booking} from '../model/booking';
 import {notify} from '../notify';
-import {openCase} from '../operations';
+import {caseId, openCase} from '../operations';
 import {paths} from '../paths';
+import {ASSIGNED_PAYMENT_LIFE, MAX_CHANGES_PER_BOOKING, MAX_HELP_LENGTH} from '../policy';
 import {refuse} from '../refusal';
 import {spanOf} from '../slots';
 import {addToTimeline, type Change, type Events} from './events';
@@ -58,6 +60,12 @@ export function choose(change: Change, choice: Events['choose']): void {
   attemptPayment(change, choice);
 }
 
+/** When staff assigned a booking whose payment had been released. */
+function dueSince({timeline}: Booking): number {
+  const released = timeline.findLastIndex(({type}) => type === 'unmatched');
+  return timeline.slice(released).find(({type}) => type === 'assigned')?.at ?? refuse('movedOn');
+}
+
 export function reschedule(change: Change, {scheduledAt}: Events['reschedule']): void {
   const {booking, records, now} = change;
   const pro = records.get(paths.provider(booking.providerId ?? refuse('movedOn')));
@@ -71,13 +79,24 @@ export function reschedule(change: Change, {scheduledAt}: Events['reschedule']):
   booking.status = 'assigned';
   booking.arrivedAt = null;
   booking.remindedAt = now;
-  if (booking.due) booking.due.deadline = Math.min(booking.due.deadline, scheduledAt);
+  if (booking.due)
+    booking.due.deadline = Math.min(dueSince(booking) + ASSIGNED_PAYMENT_LIFE, scheduledAt);
   addToTimeline(change, 'rescheduled');
   notify(records, pro.id, 'jobMoved', booking);
 }
 
-export function askToCancel({booking, records, actor}: Change, {message}: Events['askToCancel']) {
-  openCase(records, booking, 'lateCancellation', {raisedBy: actor.id, message});
+/** A booking has one such request, and asking again while it waits adds to it. */
+export function askToCancel({booking, records, actor}: Change, request: Events['askToCancel']) {
+  const earlier = records.find(paths.case(caseId(booking, 'lateCancellation')));
+  if (!earlier?.open) {
+    openCase(records, booking, 'lateCancellation', {raisedBy: actor.id, message: request.message});
+  } else if (!earlier.message?.endsWith(request.message)) {
+    earlier.message = `${earlier.message}
+
+${request.message}`;
+    if (earlier.message.length > MAX_CHANGES_PER_BOOKING * MAX_HELP_LENGTH)
+      refuse('tooManyAttempts');
+  }
 }
 
 export const helpCaseId = (bookingId: string, requestId: string): string =>

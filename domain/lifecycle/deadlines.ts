@@ -7,7 +7,9 @@ import type {Change} from './events';
 import {fitsPhase, freeChangeEnds} from './transitions';
 import {comingTrouble} from './troubles';
 
-const eveReminderAt = ({day}: Booking) => startOf(day) - DAY + EVE_REMINDER_HOUR * HOUR;
+/** Spread over the hour before, so that a day's reminders never hold up other timers. */
+const eveReminderAt = ({day, createdAt}: Booking) =>
+  startOf(day) - DAY + EVE_REMINDER_HOUR * HOUR - (createdAt % HOUR);
 const soonReminderAt = ({scheduledAt}: Booking) => scheduledAt - SOON_REMINDER_LEAD;
 const chatClosesAt = ({completedAt}: Booking) => completedAt && completedAt + CHAT_AFTER_COMPLETION;
 
@@ -50,7 +52,9 @@ export const dueTimer = (booking: Booking, now: number): Timer | undefined =>
   deadlinesOf(booking).find(({at}) => at <= now)?.timer;
 
 export const isChatOpen = (booking: Booking, now: number): boolean =>
-  booking.providerId !== null && (booking.open || now < (chatClosesAt(booking) ?? 0));
+  booking.providerId !== null &&
+  !booking.proShutOut &&
+  (booking.open || now < (chatClosesAt(booking) ?? 0));
 
 /** A reminder that is too late to be true, after a pause in the sweeps, is dropped. */
 export function remind({booking, records, now}: Change): void {

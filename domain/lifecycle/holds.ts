@@ -1,9 +1,10 @@
 /** A pro's hold on a booking: the time in their calendar, their offer, their place on it. */
-import type {Offer} from '../model/offer';
+import type {DeclineReason, Offer, PastOffer} from '../model/offer';
 import type {Provider} from '../model/provider';
 import {newDoorCode} from '../codes';
 import {notify} from '../notify';
 import {paths} from '../paths';
+import {refuse} from '../refusal';
 import {spanOf} from '../slots';
 import type {Change} from './events';
 
@@ -18,14 +19,28 @@ export function freeTime({booking, records}: Change, providerId: string | null):
   pro.holds = holds;
 }
 
-export function closeOffer(change: Change, status: Exclude<Offer['status'], 'offered'>): void {
-  const {round} = change.booking;
-  if (!round?.offer) return;
-  const offer = change.records.get(paths.offer(round.offer.id));
-  offer.status = status;
-  offer.closedAt = change.now;
-  round.offer = null;
-  if (status !== 'accepted') freeTime(change, offer.providerId);
+export function openOfferOf({booking: {round}, records}: Change): {pro: Provider; offer: Offer} {
+  const {id, providerId} = round?.offer ?? refuse('offerExpired');
+  const pro = records.get(paths.provider(providerId));
+  return {pro, offer: pro.offers.find(each => each.id === id) ?? refuse('offerExpired')};
+}
+
+export function closeOffer(
+  change: Change,
+  status: PastOffer['status'],
+  declineReason: DeclineReason | null = null,
+): void {
+  const {booking, records, now} = change;
+  if (!booking.round?.offer) return;
+  const {pro, offer} = openOfferOf(change);
+  const {id, bookingId, providerId, createdAt, expiresAt} = offer;
+  records.put(paths.pastOffer(id), {
+    ...{id, bookingId, providerId, createdAt, expiresAt},
+    ...{status, declineReason, closedAt: now},
+  });
+  pro.offers = pro.offers.filter(other => other !== offer);
+  booking.round.offer = null;
+  if (status !== 'accepted') freeTime(change, providerId);
 }
 
 export function endSearch(change: Change): void {
@@ -44,18 +59,24 @@ export function giveJob(change: Change, pro: Provider, earlierVisits: number): v
   booking.status = 'assigned';
   booking.providerId = pro.id;
   booking.providerName = pro.name;
+  booking.formerProIds = booking.formerProIds.filter(id => id !== pro.id);
   booking.earlierVisits = earlierVisits;
   booking.remindedAt = now;
   notify(records, booking.customerId, 'proAssigned', booking);
 }
 
-/** The pro loses the booking, and the door code that they knew stops working. */
-export function takeJobBack(change: Change): void {
-  const {booking, records} = change;
+export function renewDoorCode({booking, records}: Change): void {
   const visit = records.get(paths.visit(booking.id));
   const known = visit.doorCode;
   while (visit.doorCode === known) visit.doorCode = newDoorCode(records.random);
-  freeTime(change, booking.providerId);
+}
+
+/** The pro loses the booking, and the door code that they knew stops working. */
+export function takeJobBack(change: Change, providerId: string): void {
+  const {booking} = change;
+  renewDoorCode(change);
+  freeTime(change, providerId);
+  booking.formerProIds.push(providerId);
   booking.providerId = null;
   booking.providerName = null;
   booking.arrivedAt = null;

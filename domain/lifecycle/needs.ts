@@ -14,9 +14,10 @@ export function needsOf(booking: Booking, event: BookingEvent, now: number): Pat
   const {id, customerId, providerId, round} = booking;
   const visit = paths.visit(id);
   const customer = paths.customer(customerId);
+  const cancelRequest = paths.case(caseId(booking, 'lateCancellation'));
   const payments = booking.paymentIds.map(paths.payment);
   const pro = ifAny(providerId ?? round?.offer?.providerId, paths.provider);
-  const held = [...pro, ...ifAny(round?.offer?.id, paths.offer), ...payments];
+  const held = [...pro, ...payments];
   const order = [paths.category(booking.service.categoryId), visit, paths.health(id)];
   const candidate = (proId: string) => [
     paths.provider(proId),
@@ -35,14 +36,13 @@ export function needsOf(booking: Booking, event: BookingEvent, now: number): Pat
     case 'start':
     case 'quote':
     case 'deliver':
-    case 'askToCancel':
     case 'remind':
     case 'timePassed':
       return [];
     case 'askForHelp':
       return [paths.case(helpCaseId(id, event.requestId))];
-    case 'proChanged':
-      return pro;
+    case 'askToCancel':
+      return [cancelRequest];
     case 'pay':
     case 'approveQuote':
     case 'gatewayAnswered':
@@ -53,13 +53,14 @@ export function needsOf(booking: Booking, event: BookingEvent, now: number): Pat
     case 'match':
       return ifAny(event.providerId, candidate);
     case 'accept':
-      return [paths.offer(event.offerId), ...pro];
+      return [paths.pastOffer(event.offerId), ...pro];
     case 'decline':
-      return [paths.offer(event.offerId), ...held];
+      return [paths.pastOffer(event.offerId), ...held];
     case 'offerExpired':
     case 'searchEnded':
       return held;
     case 'withdraw':
+    case 'proChanged':
       return [...held, visit];
     case 'assign':
       return [...held, ...candidate(event.providerId)];
@@ -73,7 +74,7 @@ export function needsOf(booking: Booking, event: BookingEvent, now: number): Pat
     case 'startPassed':
       return [...held, customer];
     case 'cancelBooking':
-      return [...held, customer, ...earnings(), paths.case(caseId(booking, 'lateCancellation'))];
+      return [...held, customer, ...earnings(), cancelRequest];
     case 'refund':
       return [...payments, ...earnings()];
     case 'complete':

@@ -77,3 +77,7 @@ export function stepsOf(booking: Booking): Step[] {
     return {...step, state: index < reached || resting ? 'done' : 'current'};
   });
 }
+
+/** Whether the pro has taken the customer's things away, and not yet brought them back. */
+export const holdsThings = ({returnBy, completedAt, timeline}: Booking): boolean =>
+  returnBy !== null && completedAt === null && timeline.some(({type}) => type === 'started');

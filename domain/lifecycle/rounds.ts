@@ -1,7 +1,7 @@
 /** Finding a pro: rounds of offers, one at a time, and what follows when they come to nothing. */
 import {isPreference, isQualified, jobOf, kmFromHome, obstaclesOf, type Job} from '../matching';
 import type {Booking} from '../model/booking';
-import type {Offer} from '../model/offer';
+import type {DeclineReason} from '../model/offer';
 import type {Provider} from '../model/provider';
 import {notify} from '../notify';
 import {paths} from '../paths';
@@ -9,8 +9,18 @@ import * as policy from '../policy';
 import {payoutRange} from '../pricing';
 import {refuse} from '../refusal';
 import {addToTimeline, type Change, type Events} from './events';
-import {closeOffer, earlierVisitsOf, endSearch, giveJob, holdTime, takeJobBack} from './holds';
+import {
+  closeOffer,
+  earlierVisitsOf,
+  endSearch,
+  giveJob,
+  holdTime,
+  openOfferOf,
+  renewDoorCode,
+  takeJobBack,
+} from './holds';
 import {makeDue, releaseMoney} from './money';
+import {isShutOut} from './troubles';
 
 type Round = NonNullable<Booking['round']>;
 type ChoiceReason = NonNullable<Booking['choice']>['reason'];
@@ -55,7 +65,7 @@ export function leaveUnmatched(change: Change): void {
   // Past its start it is cancelled at once, and that is the only news.
   if (change.now >= booking.scheduledAt) return;
   notify(records, booking.customerId, 'unmatched', booking);
-  records.owe({kind: 'unmatchedMail', bookingId: booking.id});
+  records.owe({kind: 'unmatchedAlert', bookingId: booking.id});
 }
 
 function makeOffer(change: Change, round: Round, pro: Provider): void {
@@ -70,20 +80,19 @@ function makeOffer(change: Change, round: Round, pro: Provider): void {
     providerId: pro.id,
     expiresAt: Math.min(now + policy.OFFER_LIFE, round.endsAt),
   };
-  records.put(paths.offer(round.offer.id), {
+  pro.offers.push({
     ...round.offer,
     ...{service, locality, scheduledAt, sameDay, returnBy},
     ...payoutRange(booking),
     bookingId: booking.id,
     status: 'offered',
-    declineReason: null,
     createdAt: now,
-    closedAt: null,
     earlierVisits: earlierVisitsOf(change, pro),
     distanceKm: km === null ? null : Math.max(1, Math.round(km)),
     askedFor: booking.askedFor !== null,
     notes: answers.flatMap(({onOffer}) => onOffer),
   });
+  pro.offers.sort((a, b) => a.expiresAt - b.expiresAt);
   holdTime(change, pro);
   addToTimeline(change, 'offered');
   notify(records, pro.id, 'offer', booking);
@@ -105,23 +114,28 @@ export function match(change: Change, {providerId}: Events['match']): void {
   }
 }
 
-function liveOffer({records, now}: Change, offerId: string): Offer {
-  const offer = records.get(paths.offer(offerId));
-  return offer.status === 'offered' && now < offer.expiresAt ? offer : refuse('offerExpired');
+function liveOffer(change: Change, offerId: string) {
+  const {pro, offer} = openOfferOf(change);
+  return offer.id === offerId && change.now < offer.expiresAt
+    ? {pro, offer}
+    : refuse('offerExpired');
 }
 
 export function accept(change: Change, {offerId}: Events['accept']): void {
-  const offer = liveOffer(change, offerId);
-  const pro = change.records.get(paths.provider(offer.providerId));
+  const {pro, offer} = liveOffer(change, offerId);
   if (!isQualified(pro, change.booking)) refuse('proIneligible');
   closeOffer(change, 'accepted');
   addToTimeline(change, 'accepted');
   giveJob(change, pro, offer.earlierVisits);
 }
 
-export function offerFailed(change: Change, how: 'declined' | 'expired'): void {
+export function offerFailed(
+  change: Change,
+  how: 'declined' | 'expired',
+  reason: DeclineReason | null = null,
+): void {
   const {askedFor, round} = change.booking;
-  closeOffer(change, how);
+  closeOffer(change, how, reason);
   addToTimeline(change, how === 'declined' ? 'offerDeclined' : 'offerExpired');
   if (askedFor) askCustomer(change, how);
   else if (round && round.offeredTo.length < policy.OFFERS_PER_ROUND) round.nextTryAt = change.now;
@@ -129,8 +143,17 @@ export function offerFailed(change: Change, how: 'declined' | 'expired'): void {
 }
 
 export function decline(change: Change, {offerId, reason}: Events['decline']): void {
-  liveOffer(change, offerId).declineReason = reason;
-  offerFailed(change, 'declined');
+  liveOffer(change, offerId);
+  offerFailed(change, 'declined', reason);
+}
+
+/** An offer that its pro could no longer accept moves on at once. */
+export function proChanged(change: Change): void {
+  const {booking} = change;
+  if (booking.round?.offer && !isQualified(openOfferOf(change).pro, booking)) {
+    offerFailed(change, 'expired');
+  }
+  if (isShutOut(change) && !booking.proShutOut) renewDoorCode(change);
 }
 
 export function withdraw(change: Change, {reason}: Events['withdraw']): void {
@@ -138,7 +161,7 @@ export function withdraw(change: Change, {reason}: Events['withdraw']): void {
   const withdrawal = {providerId: actor.id, at: now};
   booking.withdrawals.push(withdrawal);
   records.put(paths.withdrawal(booking.id, records.newId()), {...withdrawal, reason});
-  takeJobBack(change);
+  takeJobBack(change, actor.id);
   addToTimeline(change, 'withdrawn');
 
   // Only staff assign without payment, so an unpaid booking goes back to them.
@@ -160,7 +183,7 @@ export function assign(change: Change, {providerId}: Events['assign']): void {
 
   if (booking.providerId) {
     notify(records, booking.providerId, 'jobTakenAway', booking);
-    takeJobBack(change);
+    takeJobBack(change, booking.providerId);
   }
   addToTimeline(change, 'assigned');
   giveJob(change, pro, earlierVisitsOf(change, pro));

@@ -1,7 +1,7 @@
-import type {Booking} from '../model/booking';
+import type {Booking, Service} from '../model/booking';
 import type {Category} from '../model/catalogue';
 import {LATE_WITHDRAWAL} from '../policy';
-import {grossOf, liveVariant, payoutOf, priceOf, serviceFrom} from '../pricing';
+import {addOnsFor, grossOf, liveVariant, payoutOf, priceOf, serviceFrom} from '../pricing';
 import {refuse} from '../refusal';
 import {isSameDay, returnTime, slotFault} from '../slots';
 import {dayOf} from '../time';
@@ -41,6 +41,13 @@ export function freshTerms(category: Category, order: Order, now: number): Terms
 export const canKeepTime = (booking: Booking, now: number): boolean =>
   booking.scheduledAt - now >= LATE_WITHDRAWAL;
 
+/** A booked service as a choice from today's catalogue, without the add-ons that have left it. */
+export function stillOffered(category: Category, {variantId, addOns}: Service) {
+  const variant = liveVariant(category, variantId);
+  const offered = variant ? addOnsFor(category, variant).map(({id}) => id) : [];
+  return {variantId, addOnIds: addOns.map(({id}) => id).filter(id => offered.includes(id))};
+}
+
 /**
  * The terms on which a booking would go on after the customer's choice. It keeps its own prices,
  * except that giving up the pro asked for gives up their price too.
@@ -51,10 +58,9 @@ export function chosenTerms(
   {pro, scheduledAt}: {pro: 'same' | 'any'; scheduledAt: number},
   now: number,
 ): Terms {
-  const {variantId, addOns} = booking.service;
   const service =
     pro === 'any' && booking.askedFor
-      ? serviceFrom(category, {variantId, addOnIds: addOns.map(({id}) => id)})
+      ? serviceFrom(category, stillOffered(category, booking.service))
       : booking.service;
   const order = {...booking, service, scheduledAt};
   if (scheduledAt !== booking.scheduledAt) return freshTerms(category, order, now);

@@ -84,7 +84,7 @@ export const TRANSITIONS: Record<EventType, Transition> = {
   refund:          {by: ['staff'], from: ['completed'], to: []},
   retryMoney:      {by: ['staff'], from: ANY, to: []},
   settleByHand:    {by: ['staff'], from: ANY, to: []},
-  proChanged:      {by: ['server'], from: ANY, to: []},
+  proChanged:      {by: ['server'], from: ANY, to: ['choosing', 'unmatched']},
 
   // Deadlines that change no phase
   remind:          {by: ['server'], from: ['assigned'], to: []},

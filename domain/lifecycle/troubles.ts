@@ -11,6 +11,7 @@ import type {Change} from './events';
 import {captureFailed, nextCall, refundTotal, type GatewayCall} from './gateway';
 import {paymentsOf} from './money';
 import {phaseOf} from './phase';
+import {fitsPhase} from './transitions';
 
 /** What will be wrong if the booking stays in its phase, and from when. */
 export function comingTrouble(booking: Booking): {kind: CaseKind; at: number} | null {
@@ -78,6 +79,12 @@ export function reviewMoney(change: Change): void {
   }
 }
 
+/** A suspended pro may finish what they have begun, and has no way to any other customer. */
+export const isShutOut = ({booking, records}: Change): boolean =>
+  booking.providerId !== null &&
+  fitsPhase(booking, 'withdraw') &&
+  records.get(paths.provider(booking.providerId)).suspended;
+
 /** An event that didn't read the pro changed nothing that they are judged by. */
 export function reviewPro(change: Change): void {
   const {booking, records} = change;
@@ -85,6 +92,7 @@ export function reviewPro(change: Change): void {
   if (path && !records.has(path)) return;
   const pro = path && records.find(path);
   setTrouble(change, 'proIneligible', !!pro && !isQualified(pro, booking));
+  booking.proShutOut = isShutOut(change);
 }
 
 export function reviewProgress(change: Change): void {

@@ -89,10 +89,13 @@ export const bookingSchema = z.object({
   /** To read aloud: GH-7K2M. */
   code: z.string(),
   customerId: idSchema,
-  /** First name and initial; empty once the account is deleted. The same goes for the pro's. */
+  /** First name and initial, for the pro. It is emptied once the booking and its chat are over. */
   customerName: z.string(),
   providerId: idSchema.nullable(),
+  /** Empty once the account is deleted. */
   providerName: z.string().nullable(),
+  /** Those who had the job and lost it. The customer can still read each one's thread. */
+  formerProIds: z.array(idSchema),
   /** Visits that this pro had completed for this customer when they took the job. */
   earlierVisits: z.int(),
 
@@ -139,6 +142,8 @@ export const bookingSchema = z.object({
     .nullable(),
   /** The security rules read this for chat, calls and the pro's view of the visit. */
   chatOpen: z.boolean(),
+  /** The pro was suspended before beginning, which closes chat until staff settle it. */
+  proShutOut: z.boolean(),
   timeline: z.array(timelineEntrySchema),
   createdAt: instantSchema,
   completedAt: instantSchema.nullable(),

@@ -32,3 +32,7 @@ export const payoutSchema = z.object({
 export type Payout = z.infer<typeof payoutSchema>;
 
 export const payoutId = (providerId: string, week: Day): string => `${providerId}_${week}`;
+
+/** Staff's changes to a job's payout are lines of their own, and not more jobs. */
+export const jobCount = (earnings: Earning[]): number =>
+  new Set(earnings.map(({bookingId}) => bookingId)).size;

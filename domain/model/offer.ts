@@ -7,16 +7,20 @@ export const DECLINE_REASONS = ['tooFar', 'badTime', 'notMyWork', 'unwell', 'oth
 export const declineReasonSchema = z.enum(DECLINE_REASONS);
 export type DeclineReason = z.infer<typeof declineReasonSchema>;
 
-/** All that a pro sees of a job before accepting it: no name, address, note or health answer. */
-export const offerSchema = z.object({
+const headSchema = z.object({
   id: idSchema,
   bookingId: idSchema,
   providerId: idSchema,
-  status: z.enum(['offered', 'accepted', 'declined', 'expired']),
-  declineReason: declineReasonSchema.nullable(),
   createdAt: instantSchema,
   expiresAt: instantSchema,
-  closedAt: instantSchema.nullable(),
+});
+
+/**
+ * All that a pro sees of a job before accepting it: no name, address, note or health answer. It is
+ * part of the pro's own document, which changes anyway to hold the time.
+ */
+export const offerSchema = headSchema.extend({
+  status: z.literal('offered'),
   ...bookingSchema.pick({
     service: true,
     locality: true,
@@ -34,3 +38,11 @@ export const offerSchema = z.object({
   notes: z.array(wordingSchema),
 });
 export type Offer = z.infer<typeof offerSchema>;
+
+/** What `offers` keeps of one that has ended. */
+export const pastOfferSchema = headSchema.extend({
+  status: z.enum(['accepted', 'declined', 'expired']),
+  declineReason: declineReasonSchema.nullable(),
+  closedAt: instantSchema,
+});
+export type PastOffer = z.infer<typeof pastOfferSchema>;

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {daySchema, genderSchema, idSchema, instantSchema} from './basics';
+import {offerSchema} from './offer';
 
 /** Minutes of the Manila day. */
 const shiftSchema = z.object({from: z.int().min(0).max(1440), to: z.int().min(0).max(1440)});
@@ -36,6 +37,8 @@ export const providerSchema = z.object({
   score: z.number(),
   /** Time taken by open offers and accepted jobs, by booking id. */
   holds: z.record(idSchema, spanSchema),
+  /** Those still open, the most urgent first. */
+  offers: z.array(offerSchema),
 
   // The pro writes the rest.
   available: z.boolean(),
@@ -65,6 +68,7 @@ export const newProvider = (id: string): Provider => ({
   ratingAvg: 0,
   score: 0,
   holds: {},
+  offers: [],
   available: true,
   hours: Array.from({length: 7}, () => ({from: 0, to: 1440})),
   daysOff: [],

@@ -4,9 +4,10 @@ import type {Notification} from './notification';
 export type Task =
   | {kind: 'gateway'; paymentId: string}
   | {kind: 'proChanged'; bookingId: string}
+  | {kind: 'reviewCase'; caseId: string}
   | {kind: 'alert'; userId: string; notification: Notification}
   | {kind: 'receipt'; bookingId: string}
-  | {kind: 'unmatchedMail'; bookingId: string}
+  | {kind: 'unmatchedAlert'; bookingId: string}
   | {kind: 'invitation'; invitationId: string}
   | {kind: 'erase'; userId: string};
 

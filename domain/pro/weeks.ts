@@ -16,10 +16,6 @@ export function weeksOf(payouts: Payout[], now: number): [Week, ...Week[]] {
 
 export const payDay = ({week}: Week): Day => addDays(week, 7);
 
-/** Staff's change to a job is another line, but not another job. */
-export const jobCount = ({earnings}: Week): number =>
-  new Set(earnings.map(({bookingId}) => bookingId)).size;
-
 /** A change made after the week ended counts on its Sunday, so that the days add up to the total. */
 export function dailyTotals({week, earnings}: Week): {day: Day; total: number}[] {
   const sunday = addDays(week, 6);

@@ -7,7 +7,7 @@ import {accountTasks} from './accounts/tasks';
 import {alertTasks} from './alerts/tasks';
 import {dispatchHandlers} from './bookings/dispatch';
 import {bookingHandlers} from './bookings/handlers';
-import {recheckPro} from './bookings/lifecycle';
+import {recheckPro} from './bookings/timers';
 import {chatHandlers} from './chat/handlers';
 import type {Caller, Context} from './core/context';
 import type {Ports, WebhookHeaders} from './core/ports';
@@ -16,6 +16,7 @@ import {createTurns} from './core/turns';
 import {settlePayment, takeWebhook} from './payments/settle';
 import {placeHandlers} from './places/handlers';
 import {rewardHandlers} from './rewards/handlers';
+import {reviewCase} from './staff/cases';
 import {staffHandlers} from './staff/handlers';
 import {runDue} from './sweep';
 
@@ -31,13 +32,14 @@ const handlers: AllHandlers = {
 const tasks: Context['tasks'] = {
   gateway: settlePayment,
   proChanged: recheckPro,
+  reviewCase,
   ...alertTasks,
   ...accountTasks,
 };
 
 /** The whole server as plain functions, with no Cloud Functions around it. */
 export function createServer(app: App, ports: Ports) {
-  const takeTurn = createTurns();
+  const takeTurn: Context['takeTurn'] = createTurns();
   const context = async (): Promise<Context> => ({
     db: getFirestore(app),
     auth: getAuth(app),

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {Image, StatusBar, View, type ImageStyle} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -29,7 +30,7 @@ export function Thumbnail({
   const {t} = useWords();
   const {top} = useSafeAreaInsets();
   const [open, setOpen] = useState(false);
-  const showing = useModalTurn({open});
+  const showing = useModalTurn({open: useIsFocused() && open});
   if (!data)
     return (
       <View style={[styles.thumbnail, size]}>

@@ -28,5 +28,9 @@ export const Text = memo(function Text(props: Props) {
 /** The small grey line under or beside something. */
 export const Caption = (props: Props) => <Text kind="caption" colour="muted" {...props} />;
 
+/** The parts of a caption that are there, with dots between. */
+export const joined = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
 const kinds = StyleSheet.create(TYPE);
 const styles = StyleSheet.create({grow: {flex: 1}, shrink: {flexShrink: 1}});

@@ -24,10 +24,20 @@ interface Changes {
   method?: PaymentMethod;
 }
 
-export function useBookAgain(source: Booking, onBooked: () => void) {
-  const [changes, setChanges] = useState<Changes>({});
+/** Held outside the sheet, so that a stray tap beside it loses nothing. */
+export const useRebookChanges = () => useState<Changes>({});
+export type RebookChanges = ReturnType<typeof useRebookChanges>;
+
+export function useBookAgain(
+  source: Booking,
+  [changes, setChanges]: RebookChanges,
+  onBooked: () => void,
+) {
   const [requestId, renew] = useRequestId();
-  const submit = useSubmit(onBooked);
+  const submit = useSubmit(() => {
+    setChanges({});
+    onBooked();
+  });
   const [visit, addresses, discounts] = [useVisit(source), useAddresses(), useDiscounts()];
 
   // A deleted address is never replaced by another unasked.

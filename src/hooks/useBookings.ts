@@ -1,9 +1,8 @@
 import {useEffect} from 'react';
-import {idSchema} from '../../domain/model/basics';
 import type {Booking} from '../../domain/model/booking';
 import * as feeds from '../services/bookings';
 import {dropSaved} from '../services/storage';
-import {useLive, usePaged, useWatch, type Loading} from './useLive';
+import {useById, useLive, usePaged, useWatch, type Loading} from './useLive';
 import {useUser} from './useUser';
 
 /** A customer's open bookings, or a pro's open jobs, soonest first. */
@@ -21,10 +20,7 @@ export function usePastBookings() {
 export function useBooking(bookingId: string | null): Loading<Booking | null> {
   const lists = [useOpenBookings().data, usePastBookings().data];
   const listed = lists.flatMap(list => list ?? []).find(({id}) => id === bookingId);
-  // The id can come from a link.
-  const id = idSchema.safeParse(bookingId).data;
-  const live = useLive(id ? feeds.bookingFeed(id) : null);
-  if (!id) return {...live, data: null};
+  const live = useById(bookingId, feeds.bookingFeed);
   return live.data === undefined ? {...live, data: listed} : live;
 }
 

@@ -3,7 +3,6 @@ import type {ActionName, Input} from '../../domain/api';
 import {MAX_IDS, type BookingMatch} from '../../domain/api/staff';
 import type {CaseGroup} from '../../domain/console/cases';
 import {ALL_BOOKINGS, type BookingFilter} from '../../domain/console/filters';
-import {idSchema} from '../../domain/model/basics';
 import type {Invitation} from '../../domain/model/invitation';
 import type {RefundStatus} from '../../domain/model/payment';
 import type {User} from '../../domain/model/user';
@@ -14,18 +13,12 @@ import {docFeed, PAGE_SIZE} from '../services/feed';
 import * as feeds from '../services/staff';
 import {useAnswer} from './useAction';
 import {useCatalogue} from './useCatalogue';
-import {mapLoading, together, useLive, usePaged, type Loading} from './useLive';
+import {mapLoading, together, useById, useLive, usePaged} from './useLive';
 import {useWords, type Words} from './useWords';
 
-/** Null if there is none. The id can come from a link. */
-export function useRecord<T>(
-  pathOf: (id: string) => Path<T>,
-  id: string | null,
-): Loading<T | null> {
-  const valid = idSchema.safeParse(id).data;
-  const record = useLive(valid ? docFeed(pathOf(valid)) : null);
-  return valid ? record : {...record, data: null};
-}
+/** Null if there is none. */
+export const useRecord = <T>(pathOf: (id: string) => Path<T>, id: string | null) =>
+  useById(id, valid => docFeed(pathOf(valid)));
 
 /** An answer that no listener can give, asked for again whenever `signal` changes. */
 export function useFreshAnswer<A extends ActionName<'staff'>>(

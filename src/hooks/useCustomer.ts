@@ -1,7 +1,4 @@
 import * as z from 'zod';
-import type {Booking} from '../../domain/model/booking';
-import type {Verdict} from '../../domain/model/rating';
-import {call} from '../services/api';
 import * as customer from '../services/customer';
 import {savedStore} from '../store/savedStore';
 import {useAction} from './useAction';
@@ -51,18 +48,6 @@ export function useFavourite(providerId: string) {
   const {id} = useUser();
   const favourite = mapLoading(useLive(customer.favouriteFeed(id, providerId)), Boolean);
   return {...favourite, set: useAction((on: boolean) => customer.setFavourite(id, providerId, on))};
-}
-
-export function useRating({id: bookingId, providerId, ratedAt}: Booking) {
-  const {id} = useUser();
-  const earlier = useLive(ratedAt ? customer.ratingFeed(bookingId) : null);
-  const send = useAction((verdict: Verdict, favourite: boolean) =>
-    Promise.all([
-      call('rewards', 'rate', {bookingId, ...verdict}),
-      providerId && customer.setFavourite(id, providerId, favourite),
-    ]),
-  );
-  return {earlier: ratedAt ? earlier : {...earlier, data: null}, send};
 }
 
 const celebratedUpTo = savedStore('celebratedUpTo', z.number(), 0);

@@ -1,4 +1,5 @@
 import {useEffect, useEffectEvent, useState} from 'react';
+import {idSchema} from '../../domain/model/basics';
 import {PAGE_SIZE, type Feed} from '../services/feed';
 import {entryKey, restart, useEntries, watch} from '../store/live';
 import {useSession} from '../store/session';
@@ -31,6 +32,16 @@ export function useLive<T>(feed: Feed<T> | null): Loading<T> {
     error: entry?.error,
     retry: () => uid && feed && restart(uid, feed),
   };
+}
+
+/** A document whose id can come from a link. It is null if no document could have that id. */
+export function useById<T>(
+  id: string | null,
+  feedOf: (id: string) => Feed<T | null>,
+): Loading<T | null> {
+  const valid = idSchema.safeParse(id).data;
+  const live = useLive(valid ? feedOf(valid) : null);
+  return valid ? live : {...live, data: null};
 }
 
 export interface Paged<T> extends Loading<T[]> {

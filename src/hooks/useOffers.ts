@@ -4,11 +4,10 @@ import {Refusal} from '../../domain/refusal';
 import {SECOND} from '../../domain/time';
 import {call} from '../services/api';
 import {serverNow} from '../services/clock';
-import {openOffersFeed} from '../services/pro';
 import {useOfferDesk} from '../store/pro';
 import {useAction} from './useAction';
-import {mapLoading, useLive} from './useLive';
-import {useUser} from './useUser';
+import {mapLoading} from './useLive';
+import {useOwnProvider} from './usePro';
 import {useWords} from './useWords';
 
 function eachSecond(check: () => void) {
@@ -19,7 +18,7 @@ const never = () => () => {};
 
 /** Open offers, the most urgent first. One that runs out goes at once, ahead of the server's timer. */
 export function useOffers() {
-  const offers = useLive(openOffersFeed(useUser().id));
+  const offers = mapLoading(useOwnProvider(), pro => pro.offers);
   const expired = useSyncExternalStore(
     offers.data?.length ? eachSecond : never,
     () => offers.data?.filter(({expiresAt}) => expiresAt <= serverNow()).length,

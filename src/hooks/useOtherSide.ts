@@ -15,7 +15,9 @@ export function useOtherSide(booking: Booking): OtherSide & {ring: () => void} {
   const isCustomer = uid === booking.customerId;
   const other = {
     bookingId: booking.id,
-    name: (isCustomer ? booking.providerName : booking.customerName) || t('common.formerUser'),
+    name: isCustomer
+      ? booking.providerName || t('common.formerUser')
+      : booking.customerName || t('chat.pastCustomer'),
     proId: isCustomer ? booking.providerId : null,
   };
   return {...other, ring: () => placeCall(uid, other)};

@@ -2,6 +2,7 @@ import {nameSchema} from '../../domain/model/user';
 import {MAX_NAME_LENGTH} from '../../domain/policy';
 import {refuse} from '../../domain/refusal';
 import {call} from '../services/api';
+import {inTime} from '../services/feed';
 import {updateUser} from '../services/session';
 import {useSession} from '../store/session';
 import {setSignInDraft} from '../store/signInDraft';
@@ -18,7 +19,7 @@ export function useSaveProfile() {
   return useAction(async (typedName: string, photo: string | null) => {
     const profile = {name: checkedName(typedName), photo};
     if (role === 'pro') await call('accounts', 'saveProProfile', {...profile, businessName: ''});
-    else await updateUser(id, profile);
+    else await inTime(updateUser(id, profile));
   });
 }
 

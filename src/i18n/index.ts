@@ -4,6 +4,7 @@ import {formatPesos} from '../../domain/money';
 import type allWords from './locales/en';
 import en from './locales/en/shared';
 import fil from './locales/fil/shared';
+import {markers} from './markers';
 
 type AllWords = typeof allWords;
 
@@ -13,7 +14,8 @@ declare module 'i18next' {
   }
 }
 
-void i18next.init({
+void i18next.use(markers).init({
+  postProcess: markers.name,
   lng: 'en',
   fallbackLng: false,
   resources: {en: {translation: en}, fil: {translation: fil satisfies typeof en}},

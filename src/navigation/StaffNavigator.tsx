@@ -2,6 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {floatingTabBar, tabOptions} from '../components';
 import {useWords} from '../hooks/useWords';
 import '../i18n/staffWords';
+import {useUnmatchedAlerts} from '../screens/staff/attention/useUnmatchedAlerts';
 import {BookingPane} from '../screens/staff/bookings/BookingPane';
 import {CategoryPane} from '../screens/staff/catalogue/CategoryPane';
 import {OverviewPane} from '../screens/staff/money/OverviewPane';
@@ -52,6 +53,7 @@ function ConsoleTabs() {
 }
 
 export default function StaffNavigator() {
+  useUnmatchedAlerts();
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS} layout={deskLayout}>
       <Stack.Screen name="Console" component={ConsoleTabs} />

@@ -2,7 +2,7 @@ import {collection, deleteDoc, doc, limit, orderBy, query, setDoc} from 'firebas
 import {addressSchema, type Address} from '../../domain/model/address';
 import {paths} from '../../domain/paths';
 import {MAX_ADDRESSES} from '../../domain/policy';
-import {db, listFeed} from './feed';
+import {db, inTime, listFeed} from './feed';
 
 export const addressesFeed = (uid: string) =>
   listFeed(
@@ -13,7 +13,7 @@ export const addressesFeed = (uid: string) =>
   );
 
 export const saveAddress = (uid: string, address: Address) =>
-  setDoc(doc(db(), paths.address(uid, address.id)), address);
+  inTime(setDoc(doc(db(), paths.address(uid, address.id)), address));
 
 export const removeAddress = (uid: string, id: string) =>
-  deleteDoc(doc(db(), paths.address(uid, id)));
+  inTime(deleteDoc(doc(db(), paths.address(uid, id))));

@@ -5,7 +5,8 @@ import {SECOND} from '../../domain/time';
 import {platform} from '../platform/current';
 import {syncClock} from './clock';
 
-const TIMEOUT = 25 * SECOND;
+/** How long anything waits for the server. A phone with no load left still looks connected. */
+export const TIMEOUT = 25 * SECOND;
 
 /** Throws a `Refusal` for the server's "no". After any other error, the action may have run. */
 export async function call<S extends Subject, A extends ActionName<S>>(

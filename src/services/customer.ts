@@ -10,8 +10,9 @@ import {
 } from '../../domain/model/customer';
 import type {Booking} from '../../domain/model/booking';
 import {paths} from '../../domain/paths';
+import {RECENT_PROS} from '../../domain/policy';
 import {serverNow} from './clock';
-import {db, docFeed, listFeed, PAGE_SIZE} from './feed';
+import {db, docFeed, inTime, listFeed, PAGE_SIZE} from './feed';
 
 export const customerFeed = (uid: string) => docFeed(paths.customer(uid), customerSchema);
 
@@ -44,7 +45,11 @@ export const recentRegularsFeed = (uid: string) =>
   listFeed(
     'recentRegulars',
     () =>
-      query(collection(db(), 'customers', uid, 'regulars'), orderBy('lastAt', 'desc'), limit(8)),
+      query(
+        collection(db(), 'customers', uid, 'regulars'),
+        orderBy('lastAt', 'desc'),
+        limit(RECENT_PROS),
+      ),
     regularSchema,
   );
 
@@ -82,5 +87,7 @@ export const favouriteFeed = (uid: string, providerId: string) =>
 
 export function setFavourite(uid: string, providerId: string, on: boolean): Promise<void> {
   const favourite = doc(db(), paths.favourite(uid, providerId));
-  return on ? setDoc(favourite, {id: providerId, createdAt: serverNow()}) : deleteDoc(favourite);
+  return inTime(
+    on ? setDoc(favourite, {id: providerId, createdAt: serverNow()}) : deleteDoc(favourite),
+  );
 }

@@ -10,6 +10,7 @@ import {
 import type * as z from 'zod';
 import type {Path} from '../../domain/paths';
 import {platform} from '../platform/current';
+import {TIMEOUT} from './api';
 
 /** Live data. Feeds with the same key are the same feed, and share one listener. */
 export interface Feed<T> {
@@ -26,6 +27,13 @@ export async function reconnect(): Promise<void> {
   // Asked for together, so that two reconnections can't interleave in Firestore's queue.
   await Promise.all([disableNetwork(db()), enableNetwork(db())]);
 }
+
+/** A write that can't get through never settles. It stays queued, and is safe to repeat. */
+export const inTime = (write: Promise<void>): Promise<void> =>
+  new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('No answer came.')), TIMEOUT);
+    write.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
 
 // Offline, a listener's first snapshot can be empty or partial, and must not replace a saved copy.
 // The server's confirmation of a cached snapshot changes only its metadata.

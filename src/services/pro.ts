@@ -1,6 +1,5 @@
 import {collection, doc, limit, orderBy, query, runTransaction, where} from 'firebase/firestore';
 import {payoutSchema, type Payout} from '../../domain/model/earnings';
-import type {Offer} from '../../domain/model/offer';
 import {providerSchema, type Provider} from '../../domain/model/provider';
 import {paths} from '../../domain/paths';
 import {JOB_NEWS_KINDS, jobNewsSchema} from '../../domain/pro/jobNews';
@@ -9,17 +8,6 @@ import {db, docFeed, listFeed, PAGE_SIZE} from './feed';
 export const RECENT_WEEKS = 6;
 
 export const ownProviderFeed = (uid: string) => docFeed(paths.provider(uid), providerSchema);
-
-export const openOffersFeed = (uid: string) =>
-  listFeed<Offer>('openOffers', () =>
-    query(
-      collection(db(), 'offers'),
-      where('providerId', '==', uid),
-      where('status', '==', 'offered'),
-      orderBy('expiresAt'),
-      limit(PAGE_SIZE),
-    ),
-  );
 
 export const ownPayoutsFeed = (uid: string, count: number) =>
   listFeed<Payout>(

@@ -5,7 +5,7 @@ import {BOOKING_STATES, type BookingFilter, type ProFilter} from '../../domain/c
 import type {Booking, Withdrawal} from '../../domain/model/booking';
 import type {Payout} from '../../domain/model/earnings';
 import type {Invitation} from '../../domain/model/invitation';
-import type {Offer} from '../../domain/model/offer';
+import type {PastOffer} from '../../domain/model/offer';
 import type {Case, LogEntry} from '../../domain/model/operations';
 import type {Payment, RefundStatus} from '../../domain/model/payment';
 import type {Provider} from '../../domain/model/provider';
@@ -55,7 +55,7 @@ export const casesOfFeed = (bookingId: string) =>
   );
 
 export const offersOfFeed = (bookingId: string) =>
-  listFeed<Offer>(`offersOf/${bookingId}`, () =>
+  listFeed<PastOffer>(`offersOf/${bookingId}`, () =>
     query(collection(db(), 'offers'), where('bookingId', '==', bookingId)),
   );
 

@@ -2,6 +2,7 @@
 import {replaceEqualDeep} from '@tanstack/react-query';
 import {create} from 'zustand';
 import {platform} from '../platform/current';
+import {TIMEOUT} from '../services/api';
 import type {Feed} from '../services/feed';
 import {forget, readSaved, save} from '../services/storage';
 import {useOnline} from './connection';
@@ -38,20 +39,23 @@ function start(uid: string, feed: Feed<unknown>): () => void {
       useEntries.setState({[key]: {...current(), data: feed.restore?.(saved)}});
     });
   }
-  const stop = feed.listen(
-    fresh => {
-      // Keeping unchanged parts identical spares the screens that show them a render.
-      const data = replaceEqualDeep(current()?.data, fresh);
-      if (data === current()?.data) return;
-      useEntries.setState({[key]: {data}});
-      if (!feed.restore || signedInUid() !== uid) return;
-      const saving = data === null ? forget(uid, feed.key) : save(uid, feed.key, data);
-      saving.catch(platform().reportCrash);
-    },
-    error => useEntries.setState({[key]: {...current(), error}}),
+  const fail = (error: unknown) => useEntries.setState({[key]: {...current(), error}});
+  const patience = setTimeout(
+    () => current()?.data === undefined && fail(new Error('No answer came.')),
+    TIMEOUT,
   );
+  const stop = feed.listen(fresh => {
+    // Keeping unchanged parts identical spares the screens that show them a render.
+    const data = replaceEqualDeep(current()?.data, fresh);
+    if (data === current()?.data) return;
+    useEntries.setState({[key]: {data}});
+    if (!feed.restore || signedInUid() !== uid) return;
+    const saving = data === null ? forget(uid, feed.key) : save(uid, feed.key, data);
+    saving.catch(platform().reportCrash);
+  }, fail);
   return () => {
     stopped = true;
+    clearTimeout(patience);
     stop();
   };
 }

@@ -1,10 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
 import {waitFor} from '@testing-library/react-native';
 import {AppState} from 'react-native';
-import {call} from '../../src/services/api';
+import {call, TIMEOUT} from '../../src/services/api';
 import {reconnect} from '../../src/services/feed';
 import {watchConnection} from '../../src/store/connection';
-import {watch} from '../../src/store/live';
+import {useEntries, watch} from '../../src/store/live';
 
 jest.mock('../../src/services/api');
 jest.mock('../../src/services/feed');
@@ -38,4 +38,26 @@ test('only a feed that had failed listens again when the connection returns', ()
   [false, true].forEach(setNetwork);
   expect(failed.listen).toHaveBeenCalledTimes(2);
   expect(working.listen).toHaveBeenCalledTimes(1);
+});
+
+describe('on a connection that carries nothing', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test('a feed fails in the end, and recovers by itself if its data comes', () => {
+    const feed = {key: 'silent', listen: jest.fn(() => () => {})};
+    const entry = () => useEntries.getState()['bea/silent'];
+    watch('bea', feed);
+    jest.advanceTimersByTime(TIMEOUT);
+    expect(entry()).toEqual({error: expect.any(Error)});
+    feed.listen.mock.lastCall[0](['late']);
+    expect(entry()).toEqual({data: ['late']});
+  });
+
+  test('a write fails in the end', async () => {
+    const {inTime} = jest.requireActual('../../src/services/feed');
+    const write = inTime(new Promise(() => {}));
+    jest.advanceTimersByTime(TIMEOUT);
+    await expect(write).rejects.toThrow('No answer came.');
+  });
 });

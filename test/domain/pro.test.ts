@@ -1,3 +1,4 @@
+import {jobCount} from '../../domain/model/earnings';
 import {newProvider} from '../../domain/model/provider';
 import {
   isUnderWay,
@@ -9,7 +10,7 @@ import {
 } from '../../domain/pro/agenda';
 import {readPayoutAccount} from '../../domain/pro/payoutAccount';
 import {healthState, offerState} from '../../domain/pro/readiness';
-import {dailyTotals, jobCount, weeksOf} from '../../domain/pro/weeks';
+import {dailyTotals, weeksOf} from '../../domain/pro/weeks';
 
 const at = text => Date.parse(`2027-${text.replace(' ', 'T')}:00+08:00`);
 const now = at('01-08 07:00');
@@ -116,7 +117,7 @@ describe('earnings', () => {
 
   test('the days follow Manila and add up to the week, with a later change on Sunday', () => {
     expect(dailyTotals(payout).map(({total}) => total)).toEqual([800_00, 0, 0, 0, 0, 0, 300_00]);
-    expect(jobCount(payout)).toBe(2);
+    expect(jobCount(payout.earnings)).toBe(2);
   });
 
   test('a new week opens empty at midnight on Monday', () => {

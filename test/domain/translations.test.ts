@@ -1,5 +1,6 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import {REFUSAL_CODES} from '../../domain/api';
+import i18n from '../../src/i18n';
 import en from '../../src/i18n/locales/en';
 import fil from '../../src/i18n/locales/fil';
 
@@ -44,4 +45,13 @@ test('every string is used', () => {
     )
     .filter(key => !stems.some(stem => key.startsWith(stem)));
   expect(unused).toEqual([]);
+});
+
+test('Filipino marks a name as a person, and what stands in for one as a noun', () => {
+  const t = i18n.getFixedT('fil');
+  const name = t('status.yourPro');
+  expect(t('status.step.proDone', {name: 'Liza'})).toBe('Tinanggap ni Liza');
+  expect(t('status.step.proDone', {name})).toBe('Tinanggap ng pro mo');
+  expect(t('status.choice.expired', {name})).toBe('Hindi pa sumasagot ang pro mo');
+  expect(t('status.choice.samePro', {name: t('common.formerUser')})).toBe('Sa dating user pa rin');
 });

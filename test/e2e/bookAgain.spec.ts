@@ -197,3 +197,37 @@ test('a deleted address must be replaced by choice, and a retired variant opens 
   await page.press('See what is offered');
   await page.sees('Home size');
 });
+
+test('a rating, a changed Book Again and a cancelled booking all keep what was typed', async ({
+  world,
+  open,
+}) => {
+  const done = await world.completed(bea);
+  const page = await open('bea', {path: `booking/${done}/rate`});
+  const comment = page.field(page.t('rewards.rate.comment'));
+  await comment.fill('Very thorough');
+  await page.reload();
+  await expect(comment).toHaveValue('Very thorough');
+
+  await page.press('Back');
+  await page.press('Book again');
+  await page.press(page.t('booking.changeMethod'));
+  await page.press('GrabPay');
+  await page.press('Close');
+  await page.seesNo('GrabPay');
+  await page.press('Book again');
+  await page.sees('Pay ₱1,000.00 with GrabPay');
+
+  const bookingId = await world.book(bea, {
+    notes: 'Kitchen first',
+    answers: {pets: ['cat']},
+    scheduledAt: at('Thu 10:00'),
+  });
+  await bea.call('bookings', 'cancel', {bookingId});
+  await page.goto(`/booking/${bookingId}`);
+  await page.sees('Kitchen first');
+  await page.press(page.t('status.bookAfresh'));
+  await expect(page.control('Cat')).toBeChecked();
+  await page.press('Choose a time');
+  await expect(page.field(page.t('booking.notes'))).toHaveValue('Kitchen first');
+});

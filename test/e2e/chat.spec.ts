@@ -125,3 +125,15 @@ test('a long chat pages back to its start, where a message can be reported and t
   expect(await world.openCases()).toMatchObject([{kind: 'report', reported: {text: 'Line 1.'}}]);
   expect((await world.get(paths.customer('bea'))).blockedProviderIds).toEqual(['liza']);
 });
+
+test('the customer can still read the chat of a pro who has withdrawn', async ({open}) => {
+  const page = await open('bea', chat);
+  await sendText(page, 'Take the second lift');
+  await page.sees(/^Sent/);
+  await liza.call('bookings', 'withdraw', {bookingId, reason: 'Unwell'});
+  await page.goto(`/booking/${bookingId}`);
+  await expect(page.control('Call')).toBeDisabled();
+  await page.press('Earlier chat with Liza M.');
+  await page.sees('Take the second lift');
+  await page.sees('This pro no longer has the booking.');
+});

@@ -29,7 +29,7 @@ beforeEach(() =>
       ['liza', 'jun'].flatMap(providerId => [
         [`providers/${providerId}`, newProvider(providerId)],
         [`proCards/${providerId}`, {ratingAvg: 4}],
-        [`offers/${providerId}`, {providerId, bookingId: 'job', status: 'offered'}],
+        [`offers/${providerId}`, {providerId, bookingId: 'job', status: 'expired'}],
         [`payouts/${providerId}`, {providerId, total: 800_00}],
       ]),
     ),
@@ -91,6 +91,7 @@ test.each([
   ['providers/liza', {healthCheckExpiresAt: '2030-01-01'}],
   ['providers/liza', {categoryIds: ['massage']}],
   ['providers/liza', {ratingAvg: 5}],
+  ['providers/liza', {offers: [{bookingId: 'job'}]}],
   ['providers/liza', {available: false, score: 99}],
   ['users/liza', {role: 'staff'}],
   ['users/liza', {name: 'Someone Else'}],

@@ -16,12 +16,13 @@ scene('signing in', async ({world, open, shoot}) => {
   await enterEmail(page, 'maximiliano.bartolome.dimaculangan@ginhawa.example');
   await page.press(t('auth.signIn'));
   await page.sees(t('refusals.passwordWrong'));
-  await shoot(page, 'sign-in-email', {whole: true});
+  await shoot(page, 'sign-in-email');
   await page.press(t('auth.forgot'));
   await codeField(page).fill('482');
   await shoot(page, 'reset');
 
-  await page.goto('/');
+  await page.press(t('common.back'));
+  await page.press(t('auth.phone'));
   await page.field(t('auth.phone')).fill('0917 123 4567');
   await page.press(t('auth.sendCode'));
   await codeField(page).fill('482');

@@ -2,6 +2,7 @@ import {HOME} from '../../dev/sample/people';
 import {OFFICE} from '../../dev/sample/stories';
 import {MAX_ADDRESSES} from '../../domain/policy';
 import {movableMap, PLACES, standingAt, tapMap, typeAddress} from '../support/addressSteps';
+import {expect} from '../support/browser';
 import {scene} from '../support/photographs';
 
 scene('adding an address', async ({world, open, shoot}) => {
@@ -39,6 +40,9 @@ scene('adding an address', async ({world, open, shoot}) => {
   await page.sees(t('address.city.question'));
   await page.sees(t('address.text.kept'));
   await shoot(page, 'address-edge');
+  await page.press(t('address.save'));
+  await expect(page.control(t('address.city.elsewhere'))).toBeInViewport({ratio: 1});
+  await shoot(page, 'address-edge-asked');
   await page.context().setOffline(true);
   await page.sees(t('address.offline'));
   await shoot(page, 'address-offline');

@@ -1,4 +1,5 @@
 import {openCase} from '../../domain/operations';
+import {paths} from '../../domain/paths';
 import {transact} from '../../functions/src/core/store';
 import {at} from '../support/browser';
 import {editOf, unmatched} from '../support/consoleSteps';
@@ -194,4 +195,28 @@ scene('staff edit the catalogue', async ({world, open, shoot}) => {
   await paolo.call('staff', 'saveCategory', await editOf(world, 'laundry', dearer));
   await page.press(t('staff.clash.open'));
   await shoot(page, 'console-category-clash');
+});
+
+scene('staff settle what the gateway and the mail cannot', async ({world, open, shoot}) => {
+  const [bea] = await Promise.all([world.customer(), world.staff()]);
+  await world.db
+    .doc(paths.work('mail'))
+    .set({id: 'mail', kind: 'receipt', tries: 9, dueAt: at('Thu 08:00')});
+  const page = await open('tess');
+  const {t} = page;
+  await page.sees(t('staff.attention.empty'));
+  await page.sees(t('staff.attention.failing', {count: 1}));
+  const bookingId = await unmatched(world, bea);
+  await page.sees(`${t('staff.cases.unmatched.name')} · GH-`);
+  await shoot(page, 'console-alert');
+
+  const [{id, refunds, amount}] = await world.payments(bookingId);
+  await world.db.doc(paths.payment(id)).update({
+    ...{status: 'authorised', refundStatus: 'failed'},
+    refunds: refunds.map(refund => ({...refund, status: 'failed'})),
+  });
+  await page.goto(`/booking/${bookingId}`);
+  await page.press(t('staff.byHand.returnedByHand.open'));
+  await page.sees(t('staff.byHand.returnedByHand.confirm', {amount}));
+  await shoot(page, 'console-by-hand');
 });

@@ -28,3 +28,37 @@ scene('waiting, failing and paying', async ({world, open, shoot}) => {
   await page.goto((await world.submit(bea)).checkoutUrl);
   await shoot(page, 'gateway');
 });
+
+scene('starting', async ({world, open, shoot}) => {
+  await world.customer();
+  const page = await open(null);
+  const {t} = page;
+  await page.sees(t('auth.sendCode'));
+  let fail;
+  const failing = new Promise(resolve => (fail = resolve));
+  await page.route('**/asia-southeast1/accounts', route => failing.then(() => route.abort()));
+  await Promise.all([
+    page.waitForRequest(request => request.postData()?.includes('"enter"')),
+    page.goto('/?as=bea'),
+  ]);
+  await shoot(page, 'start', {loading: true});
+  fail();
+  await page.sees(t('common.otherAccount'));
+  await shoot(page, 'start-failed');
+
+  await page.unroute('**/asia-southeast1/accounts');
+  await page.press(t('common.retry'));
+  await page.sees(t('booking.need'));
+});
+
+scene('a screen that crashes', async ({world, open, shoot}) => {
+  await world.customer();
+  await world.db.doc(paths.category('nails')).update({variants: null});
+  const page = await open('bea', {expectedError: /Cannot read properties of null/});
+  await page.sees(page.t('common.crashed.title'));
+  await shoot(page, 'crashed');
+
+  await world.loadCatalogue();
+  await page.press(page.t('common.retry'));
+  await page.sees(page.t('booking.untilNoon'));
+});

@@ -53,7 +53,7 @@ test('the unexpired token of a sign-in that was deleted in Firebase makes no acc
 test.each(['accept', 'decline'])(
   'a pro cannot %s with an offer of theirs that is over',
   async action => {
-    const offers = await world.rows(world.db.collection('offers').where('status', '!=', 'offered'));
+    const offers = await world.rows(world.db.collection('offers'));
     const past = offers.filter(({status}) => action === 'accept' || status !== 'declined');
     expect(past.map(({bookingId}) => bookingId)).toContain(story.onOffer);
     for (const {id: offerId, bookingId, providerId} of past) {

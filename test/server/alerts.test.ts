@@ -130,3 +130,25 @@ test('staff are mailed about an unmatched booking once each, even if one address
     {subject: `May booking na walang pro (${code})`},
   ]);
 });
+
+test('staff who have only a phone hear of an unmatched booking by SMS', async () => {
+  const [bea] = await Promise.all([world.customer(), world.staff('tess', {phone: PHONE})]);
+  await world.db.doc(paths.user('tess')).update({email: null, emailProved: false});
+  const {code} = await world.booking(await world.book(bea));
+  await world.pass(30);
+  expect(await sentTo(PHONE)).toMatchObject([{text: `Ginhawa: A booking needs a pro (${code})`}]);
+});
+
+test('staff are shown mail that keeps failing, until it has gone', async () => {
+  const [bea, tess] = await Promise.all([world.customer(), world.staff(), world.pro()]);
+  const failing = () => tess.call('staff', 'failingWork', {});
+  let down = true;
+  unreliable('mail', ({to}) => down && to === bea.email);
+  await world.completed(bea);
+  expect(await failing()).toBe(0);
+  for (const minutes of [1, 2, 4, 8]) await world.pass(minutes);
+  expect(await failing()).toBe(1);
+  down = false;
+  await world.pass(16);
+  expect(await failing()).toBe(0);
+});

@@ -1,5 +1,6 @@
 import {attempt} from '../../dev/sample/jobs';
 import {paths} from '../../domain/paths';
+import {unmatched} from '../support/consoleSteps';
 import {freshWorld} from '../support/serverWorld';
 import {at} from '../support/world';
 
@@ -208,4 +209,53 @@ test('a request for help, sent twice, reaches staff once', async () => {
   expect(await world.openCases()).toMatchObject([
     {kind: 'help', raisedBy: 'liza', message: 'No parking'},
   ]);
+});
+
+test('moving an unpaid booking later gives it the rest of its 12 hours', async () => {
+  const bookingId = await unmatched(world, bea, {
+    variantId: 'massage-swedish-60',
+    scheduledAt: at('Fri 14:00'),
+  });
+  await world.goTo('Fri 09:00');
+  await tess.call('staff', 'assign', {bookingId, providerId: 'liza'});
+  expect((await world.booking(bookingId)).due.deadline).toBe(at('Fri 14:00'));
+  await move(bookingId, 'Mon 14:00');
+  expect((await world.booking(bookingId)).due.deadline).toBe(at('Fri 21:00'));
+});
+
+test('asking again to cancel adds to the first request, and a repeat adds nothing', async () => {
+  const bookingId = await world.assigned(bea);
+  await world.goTo('Sat 09:00');
+  for (const [requestId, message] of [
+    ['a', 'I am ill.'],
+    ['b', 'Please hurry.'],
+    ['b', 'Please hurry.'],
+  ]) {
+    await bea.call('bookings', 'askToCancel', {bookingId, requestId, message});
+  }
+  expect(await world.openCases()).toMatchObject([{message: 'I am ill.\n\nPlease hurry.'}]);
+});
+
+test("the customer's name leaves the booking when its chat closes", async () => {
+  const bookingId = await world.completed(bea);
+  expect((await world.booking(bookingId)).customerName).toBe('Bea S.');
+  await world.pass(24 * 60);
+  expect(await world.booking(bookingId)).toMatchObject({chatOpen: false, customerName: ''});
+});
+
+test('a declined Book Again goes on to any pro without an add-on that has been retired', async () => {
+  const wishes = {addOnIds: ['dishwashing']};
+  const rebookOf = await world.completed(bea, wishes);
+  const scheduledAt = at('Thu 10:00');
+  const bookingId = await world.book(bea, {...wishes, rebookOf, scheduledAt});
+  await world.decline(bookingId);
+  await world.editCatalogue('cleaning', 'dishwashing', {active: false});
+  await bea.call('bookings', 'choose', {
+    bookingId,
+    pro: 'any',
+    scheduledAt,
+    total: 1000_00,
+    ...attempt(),
+  });
+  expect(await world.booking(bookingId)).toMatchObject({total: 1000_00, service: {addOns: []}});
 });

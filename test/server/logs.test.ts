@@ -64,7 +64,7 @@ test('each SMS or mail that fails is logged with the booking code', async () => 
   await world.pass(30);
 
   const bookings = await Promise.all(ids.map(world.booking));
-  expect(distinct('kind')).toEqual(['alert', 'receipt', 'unmatchedMail']);
+  expect(distinct('kind')).toEqual(['alert', 'receipt', 'unmatchedAlert']);
   expect(distinct('booking')).toEqual(bookings.map(({code}) => code).sort());
 });
 
@@ -98,7 +98,7 @@ describe('a programming error', () => {
 });
 
 test.each([
-  ['offers/x is used but was not read.', () => new Records(0, String).find(paths.offer('x'))],
+  ['offers/x is used but was not read.', () => new Records(0, String).find(paths.pastOffer('x'))],
   [
     'Cannot use "undefined" as a Firestore value (found in field "area")',
     () => world.db.doc('a/b').set({text: 'Unit 12F', area: undefined}),

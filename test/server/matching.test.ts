@@ -1,4 +1,5 @@
 import {attempt} from '../../dev/sample/jobs';
+import {SLOT_PROS} from '../../domain/policy';
 import {createServer} from '../../functions/src/server';
 import {freshWorld} from '../support/serverWorld';
 import {at} from '../support/world';
@@ -196,4 +197,31 @@ test("staff cannot assign over a pro's offer, before, during or after its accept
   expect(await jobsOf('liza')).toEqual([offered]);
   expect((await world.booking(stuck)).status).toBe('unmatched');
   expect(await world.openCases()).toMatchObject([{kind: 'unmatched', bookingId: stuck}]);
+});
+
+test('a crowd for one hour fills the ranking from the top, across its pages', async () => {
+  const ids = Array.from({length: 9}, (_, rank) => `pro-${rank}`);
+  await Promise.all(
+    ids.map((id, rank) => world.pro(id, {rating: [5, 90 - rank], available: false})),
+  );
+  const bookings = [];
+  for (let count = 0; count < 8; count++) bookings.push(await world.book(bea));
+  await Promise.all(ids.map(id => world.db.doc(`providers/${id}`).update({available: true})));
+  await world.pass(1);
+  expect((await Promise.all(bookings.map(offeredTo))).sort()).toEqual(ids.slice(0, 8));
+});
+
+test('in a large category nothing is struck out, and Review still learns that nobody takes offers', async () => {
+  await Promise.all(
+    Array.from({length: SLOT_PROS + 1}, (_, n) => world.pro(`pro-${n}`, {available: false})),
+  );
+  const order = {
+    categoryId: 'massage',
+    variantId: 'massage-swedish-60',
+    addOnIds: [],
+    gender: null,
+  };
+  expect(
+    await bea.call('bookings', 'takenSlots', {...order, firstDay: '2027-01-09', days: 1}),
+  ).toEqual({taken: [], anyoneTakingOffers: false});
 });

@@ -51,3 +51,11 @@ test('reporting over and over is refused', async () => {
   for (let count = 0; count < REPORT_RATE.count; count++) await report(bea, 'cash');
   await expect(report(bea, 'cash')).toBeRefused('tooOften');
 });
+
+test('a pro who withdraws can still be reported, and can no longer report', async () => {
+  await addMessage('reply', {senderId: 'bea'});
+  await liza.call('bookings', 'withdraw', {bookingId, reason: 'Unwell'});
+  await expect(report(liza, 'reply')).toBeRefused('notFound');
+  await report(bea, 'cash');
+  expect(await world.openCases()).toMatchObject([{reported: {senderId: 'liza'}}]);
+});

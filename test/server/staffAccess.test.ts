@@ -39,7 +39,7 @@ describe('every staff action', () => {
   test('is refused for a staff member from the moment they are removed', async () => {
     const [tess, paolo] = await Promise.all([world.staff(), world.staff('paolo')]);
     const call = name => paolo.call('staff', name, {});
-    expect(await outcomesFor(call)).toEqual(all('badInput'));
+    expect(await outcomesFor(call)).toEqual({...all('badInput'), failingWork: 'done'});
     await tess.call('staff', 'removeStaff', {userId: 'paolo'});
     expect(await outcomesFor(call)).toEqual(all('signedOut'));
   });
@@ -115,4 +115,13 @@ describe('the bootstrap command', () => {
     });
     expect(await world.find(paths.category('hair'))).toBeNull();
   });
+});
+
+test('an invitation that could be neither sent nor proved is refused, and not stored', async () => {
+  const tess = await world.staff();
+  world.ports.sms = undefined;
+  await expect(tess.call('staff', 'invite', {role: 'pro', contact: '0917 555 0188'})).toBeRefused(
+    'notSetUp',
+  );
+  expect(await invitations()).toEqual([]);
 });

@@ -36,14 +36,20 @@ describe('a case', () => {
     ]);
   });
 
-  test('that the server raised stays closed once staff close it', async () => {
-    await world.assigned(bea);
+  test.each([
+    ['returns after two hours if its cause lasts', [], ['proLate']],
+    ['stays closed if its cause has gone', ['setOff'], []],
+  ])('that the server raised and staff closed %s', async (_, steps, later) => {
+    const bookingId = await world.assigned(bea);
     await world.goTo('Sat 10:05');
     const [{id: caseId, kind}] = await world.openCases();
     expect(kind).toBe('proLate');
     await staff('closeCase', {caseId, answer: 'She is in the lobby.'});
-    await world.pass(30);
+    await world.steps(bookingId, ...steps);
+    await world.pass(119);
     expect(await world.openCases()).toEqual([]);
+    await world.pass(1);
+    expect((await world.openCases()).map(each => each.kind)).toEqual(later);
     expect(await world.newsFor('bea')).not.toContain('helpAnswered');
   });
 
@@ -147,5 +153,44 @@ describe("a pro's record", () => {
     expect(await world.newsFor(providerId)).toEqual(
       expect.arrayContaining(['suspended', 'verified']),
     );
+  });
+});
+
+describe('suspending a pro', () => {
+  const suspend = () => staff('suspendPro', {providerId: 'liza', reason: 'A report'});
+
+  test('passes their open offer to the next pro at once', async () => {
+    const bookingId = await world.book(bea);
+    await world.pro('rosa');
+    await suspend();
+    expect(await world.get(paths.provider('liza'))).toMatchObject({offers: []});
+    expect(await world.offersTo('rosa')).toMatchObject([{bookingId, status: 'offered'}]);
+  });
+
+  test('closes a coming job to them and changes its door code, until they are verified again', async () => {
+    const bookingId = await world.assigned(bea);
+    const {doorCode} = await world.get(paths.visit(bookingId));
+    await suspend();
+    expect(await world.booking(bookingId)).toMatchObject({providerId: 'liza', chatOpen: false});
+    expect((await world.get(paths.visit(bookingId))).doorCode).not.toBe(doorCode);
+    await expect(world.as('liza').call('chat', 'ring', {bookingId, callId: 'c'})).toBeRefused(
+      'chatClosed',
+    );
+    await staff('verifyPro', {providerId: 'liza'});
+    expect((await world.booking(bookingId)).chatOpen).toBe(true);
+  });
+
+  test('leaves the job open to the pro who takes their place', async () => {
+    const bookingId = await world.assigned(bea);
+    await Promise.all([suspend(), world.pro('rosa')]);
+    await staff('assign', {bookingId, providerId: 'rosa'});
+    expect((await world.booking(bookingId)).chatOpen).toBe(true);
+  });
+
+  test('lets them bring back laundry that they have collected', async () => {
+    const bookingId = await world.assigned(bea, {variantId: 'laundry-fold-8kg'});
+    await world.steps(bookingId, 'setOff', 'arrive', 'start');
+    await suspend();
+    expect((await world.booking(bookingId)).chatOpen).toBe(true);
   });
 });

@@ -25,7 +25,7 @@ export function createMarket(dice, report) {
     /** As the last turn left them, which is what the people act on. */
     now: 0,
     bookings: [],
-    offers: [],
+    providers: [],
     /** Payment pages that customers have open. */
     pages: new Set(),
     newRequestId: () => `request-${++requestCount}`,
@@ -51,16 +51,16 @@ export function createMarket(dice, report) {
     },
 
     async look() {
-      const [open, offers] = await Promise.all([
+      const [open, pros] = await Promise.all([
         rows(db.collection('bookings').where('open', '==', true)),
-        rows(db.collection('offers').where('status', '==', 'offered')),
+        rows(db.collection('providers')),
       ]);
       const justClosed = market.bookings.filter(
         old => old.open && !open.some(({id}) => id === old.id),
       );
       const closed = await Promise.all(justClosed.map(({id}) => world.booking(id)));
       for (const booking of [...open, ...closed]) bookings.set(booking.id, booking);
-      Object.assign(market, {bookings: [...bookings.values()], offers});
+      Object.assign(market, {bookings: [...bookings.values()], providers: pros});
     },
 
     async setClock(now) {

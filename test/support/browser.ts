@@ -93,6 +93,7 @@ export const test = base.extend({
           height = 844,
           panel = false,
           textScale = 1,
+          expectedError = EXPECTED_NOISE,
           ...options
         } = {},
       ) => {
@@ -126,7 +127,7 @@ export const test = base.extend({
         );
         context.on('weberror', error => errors.push(error.error().stack));
         context.on('console', message => {
-          if (message.type() === 'error' && !EXPECTED_NOISE.test(message.text()))
+          if (message.type() === 'error' && !expectedError.test(message.text()))
             errors.push(message.text());
         });
         context.on('page', page => withShorthands(page, language));

@@ -6,7 +6,7 @@ import * as customer from '../../domain/model/customer';
 import {payoutSchema} from '../../domain/model/earnings';
 import {invitationSchema} from '../../domain/model/invitation';
 import {notificationSchema} from '../../domain/model/notification';
-import {offerSchema} from '../../domain/model/offer';
+import {pastOfferSchema} from '../../domain/model/offer';
 import {businessSettingsSchema, caseSchema, logEntrySchema} from '../../domain/model/operations';
 import {paymentSchema} from '../../domain/model/payment';
 import {proCardSchema, providerSchema} from '../../domain/model/provider';
@@ -35,7 +35,7 @@ export const MODELS = {
   requestPhotos: requestPhotoSchema,
   // In the database, `storedAt` is still a timestamp.
   messages: messageSchema.omit({storedAt: true}),
-  offers: offerSchema,
+  offers: pastOfferSchema,
   payments: paymentSchema,
   ratings: ratingSchema,
   cases: caseSchema,

@@ -64,7 +64,11 @@ export function worldOf({server, db, gateway, clock, inbox}) {
       Promise.all(
         (await jobs.booking(bookingId)).paymentIds.map(id => jobs.get(paths.payment(id))),
       ),
-    offersTo: proId => rows(db.collection('offers').where('providerId', '==', proId)),
+    /** Those that have ended, and then those still open. */
+    offersTo: async proId => [
+      ...(await rows(db.collection('offers').where('providerId', '==', proId))),
+      ...(await jobs.get(paths.provider(proId))).offers,
+    ],
     discountsOf: userId => rows(db.collection('discounts').where('userId', '==', userId)),
     openCases: () => rows(db.collection('cases').where('open', '==', true)),
     newsFor: async userId =>

@@ -11,7 +11,7 @@ import {SECOND} from '../../../domain/time';
 import type {Context} from '../core/context';
 import {logFailure} from '../core/log';
 import {random, transact} from '../core/store';
-import {digest} from '../core/throttle';
+import {digest} from '../core/digest';
 import {deliver} from './deliver';
 import {codeMessage} from './messages';
 

@@ -15,22 +15,14 @@ async function forEach<T>(items: Iterable<T>, visit: (item: T) => Promise<unknow
 
 const refsOf = async (query: Query) => (await query.select().get()).docs.map(doc => doc.ref);
 
-const valuesOf = async (field: string, query: Query): Promise<string[]> =>
-  (await query.select(field).get()).docs.flatMap(doc => doc.get(field) ?? []);
-
-/** A pro who lost a job is no longer on it; the offer or the staff log tells that they had it. */
 async function bookingIdsOf({db}: Context, id: string): Promise<Set<string>> {
   const found = await Promise.all([
-    valuesOf('id', db.collection('bookings').where('customerId', '==', id)),
-    valuesOf('id', db.collection('bookings').where('providerId', '==', id)),
-    valuesOf('id', db.collection('bookings').where('askedFor.id', '==', id)),
-    valuesOf(
-      'bookingId',
-      db.collection('offers').where('providerId', '==', id).where('status', '==', 'accepted'),
-    ),
-    valuesOf('details.bookingId', db.collection('staffLog').where('details.providerId', '==', id)),
+    refsOf(db.collection('bookings').where('customerId', '==', id)),
+    refsOf(db.collection('bookings').where('providerId', '==', id)),
+    refsOf(db.collection('bookings').where('askedFor.id', '==', id)),
+    refsOf(db.collection('bookings').where('formerProIds', 'array-contains', id)),
   ]);
-  return new Set(found.flat());
+  return new Set(found.flat().map(ref => ref.id));
 }
 
 async function removeOwnRecords({db}: Context, id: string): Promise<void> {

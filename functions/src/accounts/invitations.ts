@@ -5,14 +5,14 @@ import {paths, top} from '../../../domain/paths';
 import {refuse} from '../../../domain/refusal';
 import type {Context} from '../core/context';
 import {read, type Unit} from '../core/store';
-import {digest} from '../core/throttle';
+import {digest} from '../core/digest';
 import {deliver} from './deliver';
 import {whoProved} from './logins';
 import {invitationMessage} from './messages';
 
 export const invitationPath = top<Invitation>('invitations');
 
-/** One id for each phone or e-mail, which can go in a log since it doesn't give either away. */
+/** One id for each phone or e-mail, so that the staff log needn't spell either out. */
 export const invitationId = ({value}: Contact): string => digest('invitation', value);
 
 /** Only an address that was proved by code counts: anyone can register an e-mail with a password. */

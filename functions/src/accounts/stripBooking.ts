@@ -2,7 +2,6 @@
 import {nextDeadline} from '../../../domain/lifecycle/deadlines';
 import type {Booking} from '../../../domain/model/booking';
 import type {Payout} from '../../../domain/model/earnings';
-import type {Offer} from '../../../domain/model/offer';
 import type {Case, LogEntry} from '../../../domain/model/operations';
 import {paths} from '../../../domain/paths';
 import {dayOf, weekOf} from '../../../domain/time';
@@ -50,14 +49,9 @@ async function blankFreeText({db}: Context, unit: Unit, booking: Booking): Promi
   blankReasons(...weeks.flatMap(({earnings}) => earnings.filter(line => line.bookingId === id)));
 }
 
-async function stripCustomer({db}: Context, unit: Unit, booking: Booking, cases: Case[]) {
-  const offers = await unit.loadQuery<Offer>(
-    db.collection('offers').where('bookingId', '==', booking.id),
-  );
-  booking.customerName = '';
+function stripCustomer(booking: Booking, cases: Case[]): void {
   booking.gender = null;
-  for (const {locality} of [booking, ...offers, ...cases]) locality.area = null;
-  for (const offer of offers) offer.notes = [];
+  for (const {locality} of [booking, ...cases]) locality.area = null;
 }
 
 function stripPro(booking: Booking, proId: string): void {
@@ -90,7 +84,7 @@ export async function stripBooking(context: Context, id: string, userId: string)
     const booking = unit.records.get(paths.booking(id));
     const isSide = [booking.customerId, booking.providerId].includes(userId);
 
-    if (booking.customerId === userId) await stripCustomer(context, unit, booking, cases);
+    if (booking.customerId === userId) stripCustomer(booking, cases);
     else stripPro(booking, userId);
     for (const item of cases) {
       // An earlier pro's leaving doesn't silence what others are still asking of staff.
@@ -100,6 +94,7 @@ export async function stripBooking(context: Context, id: string, userId: string)
     }
     if (isSide) {
       booking.chatOpen = false;
+      booking.customerName = '';
       booking.dueAt = nextDeadline(booking);
       await blankFreeText(context, unit, booking);
     }

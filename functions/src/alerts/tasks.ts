@@ -18,7 +18,7 @@ import {
 
 /** About a day, at the sweep's pace. */
 const MAX_TRIES = 28;
-const MAX_STAFF_MAILED = 50;
+const MAX_STAFF_TOLD = 50;
 
 async function mail({ports}: Context, work: Work, reader: User, {path, ...draft}: Draft) {
   const {id, language} = reader;
@@ -33,7 +33,7 @@ async function mail({ports}: Context, work: Work, reader: User, {path, ...draft}
   }
 }
 
-export const alertTasks: Pick<Context['tasks'], 'alert' | 'receipt' | 'unmatchedMail'> = {
+export const alertTasks: Pick<Context['tasks'], 'alert' | 'receipt' | 'unmatchedAlert'> = {
   async alert(context, work) {
     const {ports, now} = context;
     const {notification} = work;
@@ -54,20 +54,26 @@ export const alertTasks: Pick<Context['tasks'], 'alert' | 'receipt' | 'unmatched
     if (reader) await mail(context, work, reader, receiptLetter(booking, reader));
   },
 
-  async unmatchedMail(context, work) {
+  async unmatchedAlert(context, work) {
     const {db, ports} = context;
-    const booking = ports.mail && (await read(context, paths.booking(work.bookingId)));
+    const booking = await read(context, paths.booking(work.bookingId));
     if (booking?.status !== 'unmatched') return;
     const staff = await list<User>(
       db
         .collection('users')
         .where('role', '==', 'staff')
-        .where('emailProved', '==', true)
-        .limit(MAX_STAFF_MAILED),
+        .where('deletedAt', '==', null)
+        .limit(MAX_STAFF_TOLD),
     );
-    const sends = staff.map(reader =>
-      mail(context, work, reader, unmatchedLetter(booking, reader)),
-    );
+    const sends = staff.map(async reader => {
+      const letter = unmatchedLetter(booking, reader);
+      if (reader.emailProved || !reader.phone) return mail(context, work, reader, letter);
+      await ports.sms?.send({
+        key: `${work.id}-${reader.id}`,
+        to: reader.phone,
+        text: `Ginhawa: ${letter.subject}`,
+      });
+    });
     await Promise.allSettled(sends);
     // One reader is enough: trying again for one bad address would mail the others again.
     if (sends.length > 0) await Promise.any(sends);

@@ -3,7 +3,7 @@ import {SERVER, type Actor, type BookingEvent} from '../../../domain/lifecycle/e
 import {needsOf} from '../../../domain/lifecycle/needs';
 import type {Booking} from '../../../domain/model/booking';
 import {paths, type Path} from '../../../domain/paths';
-import type {Context, TaskHandler} from '../core/context';
+import type {Context} from '../core/context';
 import {noting, type Facts} from '../core/log';
 import {transact} from '../core/store';
 
@@ -32,8 +32,3 @@ export function commitEvent(
 
 export const commitTimer = (context: Context, booking: Booking, event: BookingEvent) =>
   commitEvent(context, booking.id, SERVER, event, needsOf(booking, event, context.now));
-
-/** Owed for each of a pro's jobs when staff edit them, to see whether they still qualify for it. */
-export const recheckPro: TaskHandler<'proChanged'> = async (context, {bookingId}) => {
-  await commitEvent(context, bookingId, SERVER, {type: 'proChanged'});
-};

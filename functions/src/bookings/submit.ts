@@ -4,7 +4,7 @@ import type {Discount} from '../../../domain/model/customer';
 import {paths} from '../../../domain/paths';
 import type {UserContext} from '../core/context';
 import {transact} from '../core/store';
-import {digest} from '../core/throttle';
+import {digest} from '../core/digest';
 import {gatewayOf, openCheckout} from '../payments/gateway';
 import {followUp} from './timers';
 

@@ -1,7 +1,7 @@
 import {dueTimer, type Timer} from '../../../domain/lifecycle/deadlines';
-import type {Actor, BookingEvent} from '../../../domain/lifecycle/events';
+import {SERVER, type Actor, type BookingEvent} from '../../../domain/lifecycle/events';
 import type {Booking} from '../../../domain/model/booking';
-import type {Context} from '../core/context';
+import type {Context, TaskHandler} from '../core/context';
 import {logFailure} from '../core/log';
 import {offerToBest} from '../matching/search';
 import {lookUpAttempts} from '../payments/gateway';
@@ -38,3 +38,8 @@ export async function changeBooking(
 ): Promise<Booking> {
   return followUp(context, await commitEvent(context, bookingId, actor, event));
 }
+
+/** Owed for each of a pro's jobs and offers when staff edit them, to see if they still qualify. */
+export const recheckPro: TaskHandler<'proChanged'> = async (context, {bookingId}) => {
+  await changeBooking(context, bookingId, SERVER, {type: 'proChanged'});
+};

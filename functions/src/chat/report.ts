@@ -1,12 +1,12 @@
 import type {Input} from '../../../domain/api';
-import {otherSide} from '../../../domain/calls';
 import {chatPaths, REPORT_RATE} from '../../../domain/model/chat';
 import {openCase} from '../../../domain/operations';
 import {paths} from '../../../domain/paths';
 import {refuse} from '../../../domain/refusal';
 import type {UserContext} from '../core/context';
 import {transact} from '../core/store';
-import {digest, throttle} from '../core/throttle';
+import {digest} from '../core/digest';
+import {throttle} from '../core/throttle';
 
 /** Staff can't read chats, so a report hands them a copy of the one message. */
 export async function report(
@@ -23,8 +23,9 @@ export async function report(
     await load(paths.booking(bookingId), paths.case(id), messagePath, photoPath);
     const booking = records.get(paths.booking(bookingId));
     const {senderId, providerId, text, kind} = records.get(messagePath);
-    if (senderId !== otherSide(booking, user.id) || kind === 'missedCall') refuse('notFound');
-    if (providerId !== booking.providerId) refuse('notFound');
+    const isPro = user.id === providerId && providerId === booking.providerId;
+    if (user.id !== booking.customerId && !isPro) refuse('notFound');
+    if (senderId === user.id || kind === 'missedCall') refuse('notFound');
     if (records.find(paths.case(id))) return;
     const reported = {senderId, text, photo: records.find(photoPath)?.data ?? null};
     openCase(records, booking, 'report', {id, raisedBy: user.id, reported});

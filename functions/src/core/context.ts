@@ -4,6 +4,7 @@ import type * as z from 'zod';
 import type {Action, OutputOf} from '../../../domain/api/action';
 import type {User} from '../../../domain/model/user';
 import type {Task, Work} from '../../../domain/model/work';
+import type {RankingPage} from '../matching/ranking';
 import type {Ports} from './ports';
 import type {TakeTurn} from './turns';
 
@@ -18,7 +19,7 @@ export interface Context {
   auth: Auth;
   ports: Ports;
   tasks: {[K in Task['kind']]: TaskHandler<K>};
-  takeTurn: TakeTurn;
+  takeTurn: TakeTurn<RankingPage>;
   /** Told when a transaction has committed, before its outside work begins. */
   onCommit?: () => void;
   now: number;

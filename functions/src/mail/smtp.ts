@@ -1,7 +1,7 @@
 import {createTransport} from 'nodemailer';
 import {SECOND} from '../../../domain/time';
 import type {MailService} from '../core/ports';
-import {digest} from '../core/throttle';
+import {digest} from '../core/digest';
 
 export interface SmtpSettings {
   host: string;

@@ -1,14 +1,14 @@
-import type {Query} from 'firebase-admin/firestore';
 import {jobOf, obstaclesOf, ranked, type Job} from '../../../domain/matching';
 import type {Booking} from '../../../domain/model/booking';
 import type {Provider} from '../../../domain/model/provider';
 import {paths} from '../../../domain/paths';
 import {Refusal} from '../../../domain/refusal';
+import {spanOf} from '../../../domain/slots';
 import {commitTimer} from '../bookings/lifecycle';
 import type {Context} from '../core/context';
-import {readAll} from '../core/store';
-
-const FIRST_PAGE = 6;
+import {read, readAll} from '../core/store';
+import type {Turn} from '../core/turns';
+import {rankingOf, type RankingPage} from './ranking';
 
 export async function readJob(context: Context, booking: Booking): Promise<Job> {
   const visit = paths.visit(booking.id);
@@ -18,58 +18,55 @@ export async function readJob(context: Context, booking: Booking): Promise<Job> 
 }
 
 /** Yields eligible pros best first, reading no further down the ranking than it must. */
-async function* candidateIds(context: Context, booking: Booking): AsyncGenerator<string> {
-  if (booking.askedFor) return yield booking.askedFor.id;
-
-  const byScore: Query = context.db
-    .collection('providers')
-    .where('categoryIds', 'array-contains', booking.service.categoryId)
-    .where('verified', '==', true)
-    .where('available', '==', true)
-    .orderBy('score', 'desc');
-  let size = FIRST_PAGE;
-  const [job, firstPage] = await Promise.all([
-    readJob(context, booking),
-    byScore.limit(size).get(),
-  ]);
+async function* candidates(context: Context, booking: Booking, known: RankingPage[]) {
+  const pageAt = rankingOf(context, booking.service.categoryId, known);
+  const [job] = await Promise.all([readJob(context, booking), pageAt(0)]);
   const fits = (pro: Provider) =>
     !booking.round?.offeredTo.includes(pro.id) && obstaclesOf(pro, job).length === 0;
 
-  let {docs} = firstPage;
   let tied: Provider[] = [];
-  for (let seen = size; ; seen += size) {
-    const pros = docs.map(doc => doc.data() as Provider);
+  for (let index = 0; ; index += 1) {
+    const {pros, cursor} = await pageAt(index);
     const eligible = ranked([...tied, ...pros.filter(fits)], job.point);
     // The next page may hold a nearer pro with the same score as this page's last.
-    const cutScore = pros.length === size ? pros.at(-1)?.score : undefined;
-    yield* eligible.filter(({score}) => score !== cutScore).map(({id}) => id);
-    if (cutScore === undefined) return;
-
+    const cutScore = cursor && pros.at(-1)?.score;
+    yield* eligible.filter(({score}) => score !== cutScore);
+    if (!cursor) return;
     tied = eligible.filter(({score}) => score === cutScore);
-    size = seen;
-    ({docs} = await byScore.startAfter(docs.at(-1)).limit(size).get());
   }
 }
 
-async function offerDownTheRanking(context: Context, booking: Booking): Promise<Booking> {
-  const match = (providerId: string | null) =>
-    commitTimer(context, booking, {type: 'match', providerId});
+/** Null if the transaction finds that the pro no longer fits. */
+const tryOffer = (context: Context, booking: Booking, providerId: string) =>
+  commitTimer(context, booking, {type: 'match', providerId}).catch(error => {
+    if (error instanceof Refusal && error.code === 'proUnavailable') return null;
+    throw error;
+  });
 
-  for await (const providerId of candidateIds(context, booking)) {
-    try {
-      return await match(providerId);
-    } catch (error) {
-      if (!(error instanceof Refusal && error.code === 'proUnavailable')) throw error;
-    }
+/** It keeps the shared pages true for the searches behind it. */
+async function offerDownTheRanking(context: Context, booking: Booking, turn: Turn<RankingPage>) {
+  for await (const pro of candidates(context, booking, turn.shared)) {
+    const onCommit = () => {
+      pro.holds[booking.id] = spanOf(booking.scheduledAt, booking.service);
+      turn.end();
+    };
+    const offered = await tryOffer({...context, onCommit}, booking, pro.id);
+    if (offered) return offered;
+    Object.assign(pro, await read(context, paths.provider(pro.id)));
   }
-  return match(null);
+  return null;
 }
 
 /**
- * Searches at the same moment would all try the best pro, and then all try the next. So on each
- * instance those of a category take turns. Between instances, the transaction decides.
+ * Searches at the same moment would all read the ranking and try its best pro. So on each instance
+ * those of a category take turns and share one reading. Between instances, the transaction decides.
  */
-export async function offerToBest(context: Context, booking: Booking): Promise<Booking> {
-  const endTurn = await context.takeTurn(booking.service.categoryId);
-  return offerDownTheRanking({...context, onCommit: endTurn}, booking).finally(endTurn);
+async function search(context: Context, booking: Booking): Promise<Booking | null> {
+  if (booking.askedFor) return tryOffer(context, booking, booking.askedFor.id);
+  const turn = await context.takeTurn(booking.service.categoryId);
+  return offerDownTheRanking(context, booking, turn).finally(turn.end);
 }
+
+export const offerToBest = async (context: Context, booking: Booking): Promise<Booking> =>
+  (await search(context, booking)) ??
+  commitTimer(context, booking, {type: 'match', providerId: null});

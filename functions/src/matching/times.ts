@@ -9,6 +9,7 @@ import {
 } from '../../../domain/matching';
 import type {Provider} from '../../../domain/model/provider';
 import {paths} from '../../../domain/paths';
+import {SLOT_PROS} from '../../../domain/policy';
 import {serviceFrom} from '../../../domain/pricing';
 import {refuse} from '../../../domain/refusal';
 import {bookableDays, isSameDay, slotsOn, spanOf} from '../../../domain/slots';
@@ -16,9 +17,6 @@ import {daysFrom} from '../../../domain/time';
 import type {Context, UserContext} from '../core/context';
 import {list, read} from '../core/store';
 import {readJob} from './search';
-
-/** With more pros than this in a category, some pro is taken to be free at any time. */
-const SLOT_PROS = 24;
 
 export const verifiedPros = ({db}: Context, categoryId: string, limit: number) =>
   list<Provider>(
@@ -31,16 +29,17 @@ export const verifiedPros = ({db}: Context, categoryId: string, limit: number) =
   );
 
 /** Counting costs one read, where fetching them would cost one each. */
-async function hasManyPros({db}: Context, categoryId: string): Promise<boolean> {
+async function countAvailable({db}: Context, categoryId: string): Promise<number> {
   const counted = await db
     .collection('providers')
     .where('categoryIds', 'array-contains', categoryId)
     .where('verified', '==', true)
+    .where('available', '==', true)
     .orderBy('score', 'desc')
     .limit(SLOT_PROS + 1)
     .count()
     .get();
-  return counted.data().count > SLOT_PROS;
+  return counted.data().count;
 }
 
 export async function takenSlots(
@@ -48,15 +47,16 @@ export async function takenSlots(
   input: Input<'bookings', 'takenSlots'>,
 ): Promise<Output<'bookings', 'takenSlots'>> {
   const {now} = context;
-  const [category, many] = await Promise.all([
+  const [category, available] = await Promise.all([
     read(context, paths.category(input.categoryId)),
-    hasManyPros(context, input.categoryId),
+    countAvailable(context, input.categoryId),
   ]);
   if (!category) refuse('variantRetired');
   const service = serviceFrom(category, input);
-  if (many) return {taken: [], anyoneTakingOffers: true};
+  if (available > SLOT_PROS) return {taken: [], anyoneTakingOffers: true};
 
-  const all = await verifiedPros(context, input.categoryId, SLOT_PROS);
+  const all = await verifiedPros(context, input.categoryId, SLOT_PROS + 1);
+  if (all.length > SLOT_PROS) return {taken: [], anyoneTakingOffers: available > 0};
   const pros = all.filter(({gender}) => !input.gender || gender === input.gender);
   return {
     taken: daysFrom(input.firstDay, input.days)

@@ -1,5 +1,5 @@
 /** Calls to the payment gateway. Each answer goes into the lifecycle as an event. */
-import {SERVER, type Events} from '../../../domain/lifecycle/events';
+import {SERVER, type Attempt, type Events} from '../../../domain/lifecycle/events';
 import {bookingOfPayment, nextCall, paymentIdOf} from '../../../domain/lifecycle/gateway';
 import {APP_SCHEME, bookingPath} from '../../../domain/links';
 import type {Booking} from '../../../domain/model/booking';
@@ -30,13 +30,14 @@ export const recordAnswer = (context: Context, answer: Answer): Promise<Booking>
 export async function openCheckout(
   context: Context,
   booking: Booking,
-  request: {requestId: string; returnTo: 'web' | 'app'},
+  request: Attempt & {returnTo: 'web' | 'app'},
   justMade?: Payment,
 ): Promise<string | null> {
   const paymentId = paymentIdOf(booking.id, request.requestId);
   // A repeated request can name an attempt that is over, and whose page nothing would watch.
   const payment = booking.due && (justMade ?? (await read(context, paths.payment(paymentId))));
   if (payment?.status !== 'pending' || payment.dueId !== booking.due?.id) return null;
+  if (payment.method !== request.method) return null;
   const home = (request.returnTo === 'web' && context.ports.webUrl) || APP_SCHEME;
   try {
     const {url} = await gatewayOf(context).createCheckout({

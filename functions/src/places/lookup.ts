@@ -1,5 +1,5 @@
-import {distance} from '@turf/distance';
 import type {PinDescription, PlaceMatch, PlaceSearch} from '../../../domain/api/places';
+import {kmBetween} from '../../../domain/geo/distance';
 import {DISTRICTS} from '../../../domain/geo/districts';
 import type {Point} from '../../../domain/model/address';
 import {isServed, locatePin} from '../../../domain/serviceArea';
@@ -11,7 +11,7 @@ const DISTRICT_KM = 1.2;
 
 function districtAt(point: Point, city?: string): string | undefined {
   return DISTRICTS.filter(district => district.city === city)
-    .map(({name, lat, lng}) => ({name, km: distance([lng, lat], [point.lng, point.lat])}))
+    .map(district => ({name: district.name, km: kmBetween(district, point)}))
     .filter(({km}) => km <= DISTRICT_KM)
     .sort((a, b) => a.km - b.km)[0]?.name;
 }

@@ -1,6 +1,6 @@
 import type {User} from '../../../domain/model/user';
 import {top} from '../../../domain/paths';
-import {digest} from '../core/throttle';
+import {digest} from '../core/digest';
 
 const formerCustomer = top<{at: number}>('formerCustomers');
 

@@ -1,6 +1,6 @@
 import type {staffActions} from '../../../domain/api/staff';
 import type {Handlers} from '../core/context';
-import {closeCase} from './cases';
+import {closeCase, failingWork} from './cases';
 import {saveCategory, setCommission} from './catalogue';
 import {overview} from './overview';
 import {markWeekPaid, payoutsCsv, weekTotals} from './payouts';
@@ -10,6 +10,7 @@ import {invite, removeStaff, withdrawInvitation} from './team';
 
 export const staffHandlers: Handlers<typeof staffActions> = {
   closeCase,
+  failingWork,
   findBookings,
   findPros,
   editPro,

@@ -1,14 +1,14 @@
 import {stringify} from 'csv-stringify/sync';
 import {AggregateField} from 'firebase-admin/firestore';
 import type {Input} from '../../../domain/api';
-import {payoutId, type Payout} from '../../../domain/model/earnings';
+import {jobCount, payoutId, type Payout} from '../../../domain/model/earnings';
 import {notify} from '../../../domain/notify';
 import {paths} from '../../../domain/paths';
 import {refuse} from '../../../domain/refusal';
 import {dayOf, type Day} from '../../../domain/time';
 import type {Context, UserContext} from '../core/context';
 import {list, readAll} from '../core/store';
-import {accountProvider, jobCount, weekHasEnded} from '../../../domain/console/payouts';
+import {accountProvider, weekHasEnded} from '../../../domain/console/payouts';
 import {logged} from './logged';
 
 export const markWeekPaid = (context: UserContext, paid: Input<'staff', 'markWeekPaid'>) =>

@@ -1,5 +1,5 @@
 import {bookingPath} from '../../../domain/links';
 
-export type ChatParams = {Chat: {bookingId: string}; Inbox: undefined};
+export type ChatParams = {Chat: {bookingId: string; proId?: string}; Inbox: undefined};
 
 export const CHAT_PATHS = {Chat: `${bookingPath(':bookingId')}/chat`, Inbox: 'inbox'};

@@ -9,6 +9,7 @@ import {
   Card,
   Column,
   Icon,
+  joined,
   PhaseBadge,
   Row,
   Text,
@@ -32,9 +33,7 @@ export function BookingCard({booking, children}: {booking: Booking; children?: R
           <Column grow gap={4}>
             <Column>
               <Text kind="strong">{say(service.name)}</Text>
-              <Caption>
-                {[when.dayAndTime(scheduledAt, now), providerName].filter(Boolean).join(' · ')}
-              </Caption>
+              <Caption>{joined(when.dayAndTime(scheduledAt, now), providerName)}</Caption>
             </Column>
             <Row wrap gap={8}>
               <PhaseBadge booking={booking} />

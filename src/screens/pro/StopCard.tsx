@@ -4,7 +4,7 @@ import {phaseOf} from '../../../domain/lifecycle/phase';
 import {localityText} from '../../../domain/model/address';
 import {payoutRange} from '../../../domain/pricing';
 import {isReached, isUnderWay, type Stop} from '../../../domain/pro/agenda';
-import {ArtTile, Caption, Card, Column, PhaseBadge, Row, Text} from '../../components';
+import {ArtTile, Caption, Card, Column, joined, PhaseBadge, Row, Text} from '../../components';
 import {useWords} from '../../hooks/useWords';
 import {UnreadBadge} from '../common/chat/ContactButtons';
 import {JobBadges} from './JobBadges';
@@ -39,7 +39,7 @@ export function StopCard({stop, heading, more}: Props) {
             </Text>
           )}
           <Text kind="strong">{say(job.service.name)}</Text>
-          <Caption>{[localityText(job.locality), more].filter(Boolean).join(' · ')}</Caption>
+          <Caption>{joined(localityText(job.locality), more)}</Caption>
         </Column>
       </Row>
       <Row wrap gap={6}>

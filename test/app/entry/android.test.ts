@@ -1,6 +1,17 @@
 import {BackHandler, Keyboard} from 'react-native';
 import {customerJourneys} from './customerJourneys';
-import {front, launch, phoneWith, pressBack, sees, sheets, tap, type, world} from './phone';
+import {
+  closeApp,
+  front,
+  launch,
+  phoneWith,
+  pressBack,
+  sees,
+  sheets,
+  tap,
+  type,
+  world,
+} from './phone';
 import {workJourneys} from './workJourneys';
 
 phoneWith('android');
@@ -45,4 +56,22 @@ test('the keyboard closes before a new screen or sheet, which would not know to 
   expect(dismiss).toHaveBeenCalledTimes(1);
   await tap('Calendar');
   expect(dismiss).toHaveBeenCalledTimes(2);
+});
+
+test('an app that was closed while its owner read the code opens on the code', async () => {
+  await launch(null);
+  await type('Mobile number', '0917 123 4567');
+  await tap('Send me a code');
+  await closeApp();
+  await launch(null);
+  sees('+63 917 123 4567');
+});
+
+test('Back from a changed profile asks first', async () => {
+  await launch(await world.customer(), 'ginhawa://account/profile');
+  await type('Full name', 'Bea Reyes');
+  await pressBack();
+  sees('Leave without saving?');
+  await tap('Discard changes');
+  sees('What do you need?');
 });

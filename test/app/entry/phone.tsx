@@ -9,6 +9,7 @@ import {act, cleanupAsync, fireEvent, render, screen, within} from '@testing-lib
 import {AppRegistry, AppState, DeviceEventEmitter, Dimensions, Linking, Modal} from 'react-native';
 import {ScreenStackItem} from 'react-native-screens';
 import {useSession} from '../../../src/store/session';
+import {useSignInDraft} from '../../../src/store/signInDraft';
 import {createServerWorld} from '../../support/serverWorld';
 import {START} from '../../support/world';
 import {runOn} from '../device';
@@ -89,6 +90,12 @@ export async function launch(person, link = null) {
   await after(() => {});
 }
 
+export async function closeApp() {
+  await cleanupAsync();
+  useSession.setState({known: false});
+  useSignInDraft.setState({sent: null});
+}
+
 /** Gives each test of a file a fresh server. A test fails if the app warns or reports a crash. */
 export function phoneWith(system) {
   beforeAll(() => {
@@ -117,8 +124,7 @@ export function phoneWith(system) {
 
   afterEach(async () => {
     await signInAs(null);
-    await cleanupAsync();
-    useSession.setState({known: false});
+    await closeApp();
     const complaints = [console.warn, console.error, Sentry.captureException];
     expect(complaints.flatMap(complain => jest.mocked(complain).mock.calls)).toEqual([]);
   });

@@ -87,6 +87,7 @@ export const REQUESTS = [
   ['chat.hangUp',              SIDES, () => ({callId: 'answered', dropped: false})],
 
   ['staff.closeCase',          STAFF, s => ({caseId: s.caseId, answer: 'In the basement'})],
+  ['staff.failingWork',        STAFF, () => ({})],
   ['staff.findBookings',       STAFF, () => ({text: 'owner@ginhawa.example'})],
   ['staff.findPros',           STAFF, () => ({text: 'Liza'})],
   ['staff.editPro',            STAFF, () => ({providerId: 'applicant', ...work, healthDate: '2027-12-01'})],
@@ -115,4 +116,5 @@ export const NEED_CHANGE_NOTHING = [
   ...['accounts.hello', 'accounts.enter', 'bookings.takenSlots', 'bookings.proTimes'],
   ...['places.search', 'places.describe', 'staff.findBookings', 'staff.findPros'],
   ...['staff.weekTotals', 'staff.payoutsCsv', 'staff.overview', 'staff.candidates'],
+  'staff.failingWork',
 ];

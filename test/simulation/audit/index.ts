@@ -1,9 +1,10 @@
 /** Holds all that a marketplace stored against the gateway's ledger and the simulation's books. */
 import {bookingSchema} from '../../../domain/model/booking';
 import {payoutSchema} from '../../../domain/model/earnings';
-import {offerSchema} from '../../../domain/model/offer';
+import {pastOfferSchema} from '../../../domain/model/offer';
 import {caseSchema} from '../../../domain/model/operations';
 import {paymentSchema} from '../../../domain/model/payment';
+import {providerSchema} from '../../../domain/model/provider';
 import {auditPayments, auditPayouts} from './money';
 import {countReach} from './reach';
 import {auditRatings, auditRewards} from './rewards';
@@ -13,18 +14,12 @@ import {auditLeftovers, auditSchedules} from './schedules';
 const SCHEMAS = {
   bookings: bookingSchema,
   cases: caseSchema,
-  offers: offerSchema,
+  offers: pastOfferSchema,
   payments: paymentSchema,
   payouts: payoutSchema,
+  providers: providerSchema,
 };
-const COLLECTIONS = [
-  ...Object.keys(SCHEMAS),
-  'customers',
-  'discounts',
-  'proCards',
-  'providers',
-  'referrals',
-];
+const COLLECTIONS = [...Object.keys(SCHEMAS), 'customers', 'discounts', 'proCards', 'referrals'];
 
 export async function auditAll({world, books, report}, {queueCleared}) {
   const stored = COLLECTIONS.map(async name => [name, await world.rows(world.db.collection(name))]);

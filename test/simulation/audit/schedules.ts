@@ -1,11 +1,11 @@
 import {HOUR, MINUTE, minutesOf} from '../books';
 
 /** The time that each pro has promised, by an open offer or an accepted job. */
-const claimsOf = ({bookings, offers, books}) =>
+const claimsOf = ({bookings, providers, books}) =>
   bookings.flatMap(booking => {
-    const offered = offers.filter(
-      offer => offer.bookingId === booking.id && offer.status === 'offered',
-    );
+    const offered = providers
+      .flatMap(({offers}) => offers)
+      .filter(({bookingId}) => bookingId === booking.id);
     const end = booking.scheduledAt + minutesOf(books.dealOf(booking)) * MINUTE;
     return [...offered, ...(booking.open && booking.providerId ? [booking] : [])].map(
       ({providerId, status}) => ({providerId, status, booking, start: booking.scheduledAt, end}),

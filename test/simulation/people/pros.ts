@@ -9,7 +9,9 @@ const answerOffer =
   (name, more = {}) =>
   ({market, dice, booking}) => {
     const {id = 'none', providerId = dice.pick(market.pros)} =
-      market.offers.find(({bookingId}) => bookingId === booking.id) ?? {};
+      market.providers
+        .flatMap(({offers}) => offers)
+        .find(({bookingId}) => bookingId === booking.id) ?? {};
     return market.tap(dice, providerId, name, {bookingId: booking.id, offerId: id, ...more});
   };
 

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {PORTRAIT_LIMITS} from '../../../../domain/model/basics';
 import {publicName} from '../../../../domain/names';
 import {
@@ -6,6 +6,7 @@ import {
   Button,
   Card,
   Column,
+  LeaveGuard,
   PhotoPickerSheet,
   Problem,
   Screen,
@@ -24,14 +25,19 @@ export default function ProfileScreen({navigation}: RouteProps<'ChangeProfile'>)
   const [name, setName] = useState(user.name);
   const [photo, setPhoto] = useState(user.photo);
   const [picking, setPicking] = useState(false);
+  const [saved, setSaved] = useState(false);
   const saving = useSaveProfile();
   const seenAs = user.role === 'customer' && publicName(name);
 
   async function save() {
     if (!(await saving.run(name, photo))) return;
     showToast({title: t('common.saved')});
-    navigation.goBack();
+    setSaved(true);
   }
+  // Only after a render, which takes the guard away.
+  useEffect(() => {
+    if (saved) navigation.goBack();
+  }, [saved, navigation]);
 
   const footer = (
     <>
@@ -69,6 +75,7 @@ export default function ProfileScreen({navigation}: RouteProps<'ChangeProfile'>)
           onSubmitEditing={save}
         />
       </Card>
+      <LeaveGuard unsaved={!saved && (name !== user.name || photo !== user.photo)} />
       {picking && (
         <PhotoPickerSheet
           limits={PORTRAIT_LIMITS}

@@ -1,6 +1,7 @@
 import type {Booking} from '../../../../domain/model/booking';
 import type {NotificationKind} from '../../../../domain/model/notification';
 import {notificationText} from '../../../../domain/notificationText';
+import {JOB_NEWS_KINDS} from '../../../../domain/pro/jobNews';
 import {useArrivals} from '../../../hooks/useArrivals';
 import {useOpenBookings, usePastBookings} from '../../../hooks/useBookings';
 import {useOtherSide} from '../../../hooks/useOtherSide';
@@ -12,13 +13,7 @@ import {destinationOf, LOOKS, type Destination} from './kinds';
 import {showPush, useAnnounce, usePushService} from './useAnnounce';
 
 /** These come to a pro as sheets, over any screen, and need no toast as well. */
-const PRO_SHEETS: NotificationKind[] = [
-  'offer',
-  'cancelled',
-  'jobMoved',
-  'jobAssigned',
-  'jobTakenAway',
-];
+const PRO_SHEETS: NotificationKind[] = ['offer', ...JOB_NEWS_KINDS];
 
 const PREVIEW_LENGTH = 90;
 

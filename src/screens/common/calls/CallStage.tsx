@@ -25,6 +25,7 @@ import {
 } from '../../../components';
 import {useModalTurn} from '../../../hooks/useModalTurn';
 import {between, useMotion} from '../../../hooks/useMotion';
+import {useSpoken} from '../../../hooks/useSpoken';
 import {useWords} from '../../../hooks/useWords';
 import type {OtherSide} from '../../../store/call';
 import {COLUMN, GUTTER, RADIUS, THEMES} from '../../../theme';
@@ -77,6 +78,7 @@ interface StageProps {
 export function CallStage({other: {name, proId}, status, detail, pulsing, children}: StageProps) {
   const {t} = useWords();
   const {top, bottom} = useSafeAreaInsets();
+  useSpoken(status);
   return (
     <View style={[styles.stage, {paddingTop: top, paddingBottom: bottom}]}>
       <StatusBar barStyle="light-content" />
@@ -94,9 +96,11 @@ export function CallStage({other: {name, proId}, status, detail, pulsing, childr
           <Text kind="title" colour="onBrand" align="center" role="heading" aria-level={2}>
             {name}
           </Text>
-          <Text role="status" aria-live="polite" colour="onBrand" align="center">
-            {status}
-          </Text>
+          <View role="status" aria-live="polite">
+            <Text colour="onBrand" align="center">
+              {status}
+            </Text>
+          </View>
           {detail}
         </Column>
         <Row align="flex-start" gap={0} style={styles.buttons}>

@@ -4,6 +4,7 @@ import {EmptyState, IconButton, Loaded, Screen} from '../../../components';
 import {useBooking} from '../../../hooks/useBookings';
 import {useOtherSide} from '../../../hooks/useOtherSide';
 import {useNow} from '../../../hooks/useNow';
+import {useProCard} from '../../../hooks/useProCard';
 import {useMarkRead, useUnreadMessages} from '../../../hooks/useUnread';
 import {useWords} from '../../../hooks/useWords';
 import type {RouteProps} from '../../../navigation/routes';
@@ -44,7 +45,12 @@ function Chat({booking, providerId}: {booking: Booking; providerId: string}) {
 export default function ChatScreen({route, navigation}: RouteProps<'Chat'>) {
   const {t} = useWords();
   const loading = useBooking(route.params.bookingId);
-  const booking = loading.data;
+  const formerId = loading.data?.formerProIds.find(id => id === route.params.proId) ?? null;
+  const providerName = useProCard(formerId).data?.name ?? '';
+  const booking =
+    loading.data && formerId
+      ? {...loading.data, providerId: formerId, providerName, chatOpen: false}
+      : loading.data;
   if (booking?.providerId) {
     return (
       <Chat

@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import type {Booking} from '../../../../domain/model/booking';
 import {Badge, Button, Column, Count, Notice, Row, showToast} from '../../../components';
 import {useOtherSide} from '../../../hooks/useOtherSide';
+import {useProCard} from '../../../hooks/useProCard';
 import {useUnreadMessages} from '../../../hooks/useUnread';
 import {useWords} from '../../../hooks/useWords';
 import {useOnline} from '../../../store/connection';
@@ -21,10 +22,15 @@ export function useDial(booking: Booking): () => void {
   return useOnline() ? ring : explain;
 }
 
-export function ClosedNotice({booking: {chatOpen, status}}: Props) {
-  const {t} = useWords();
-  const cause = status === 'cancelled' || status === 'completed' ? status : 'noPro';
-  return <Notice bare icon="lock-outline" text={!chatOpen && t(`chat.closed.${cause}`)} />;
+function whyClosed({status, providerId, formerProIds, proShutOut}: Booking) {
+  if (status === 'cancelled' || status === 'completed') return status;
+  if (providerId && formerProIds.includes(providerId)) return 'replaced';
+  return proShutOut ? 'onHold' : 'noPro';
+}
+
+export function ClosedNotice({booking}: Props) {
+  const text = useWords().t(`chat.closed.${whyClosed(booking)}`);
+  return <Notice bare icon="lock-outline" text={!booking.chatOpen && text} />;
 }
 
 /** Chat and Call, for the card that shows the other side. */
@@ -33,7 +39,8 @@ export function ContactButtons({booking}: Props) {
   const navigation = useNavigation();
   const unread = useUnreadMessages(booking).items?.length;
   const dial = useDial(booking);
-  const name = t(booking.chatOpen ? 'chat.open' : 'chat.read');
+  const early = booking.providerId === null;
+  const name = t(booking.chatOpen || early ? 'chat.open' : 'chat.read');
   usePreloadChat();
 
   return (
@@ -45,18 +52,20 @@ export function ContactButtons({booking}: Props) {
             look="tonal"
             icon="message-text-outline"
             label={name}
+            disabled={early}
             aria-label={unread ? t('chat.withUnread', {name, unread}) : name}
             onPress={() => navigation.navigate('Chat', {bookingId: booking.id})}
           />
           <Count value={unread} style={styles.count} />
         </Column>
-        {booking.chatOpen && (
+        {(booking.chatOpen || early) && (
           <Column grow>
             <Button
               small
               look="tonal"
               icon="phone-outline"
               label={t('chat.call.start')}
+              disabled={early}
               onPress={dial}
             />
           </Column>
@@ -64,6 +73,25 @@ export function ContactButtons({booking}: Props) {
       </Row>
       <ClosedNotice booking={booking} />
     </Column>
+  );
+}
+
+/** Opens the customer's thread with a pro who had the job before. */
+export function EarlierChat({bookingId, proId}: {bookingId: string; proId: string}) {
+  const {t} = useWords();
+  const navigation = useNavigation();
+  // A pro who has left took their thread with them.
+  const card = useProCard(proId).data;
+  return (
+    card && (
+      <Button
+        small
+        look="plain"
+        icon="message-text-clock-outline"
+        label={t('chat.earlier', {name: card.name})}
+        onPress={() => navigation.navigate('Chat', {bookingId, proId})}
+      />
+    )
   );
 }
 

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
+import type {ScrollView} from 'react-native';
 import type {Address} from '../../../../domain/model/address';
 import {MAX_ADDRESS_LENGTH, MAX_LABEL_LENGTH, MAX_REASON_LENGTH} from '../../../../domain/policy';
 import {Button, Field, fits, Link, Problem, Screen, Section} from '../../../components';
@@ -21,6 +22,8 @@ function obstacleOf({draft, search, verdict: {fault}}: AddressEditor) {
   return short ? fault : 'tooLong';
 }
 
+const MAP_STILL_SHOWN = 160;
+
 interface Props {
   title: string;
   address?: Address;
@@ -31,6 +34,8 @@ export function AddressForm({title, address, saved}: Props) {
   const {t} = useWords();
   const navigation = useNavigation();
   const [tried, setTried] = useState(false);
+  const scroll = useRef<ScrollView>(null);
+  const cityAt = useRef(0);
   const editor = useAddressDraft({
     address,
     firstLabel: saved.length === 0 ? t('address.label.home') : '',
@@ -38,12 +43,19 @@ export function AddressForm({title, address, saved}: Props) {
     onIncomplete: () => setTried(true),
   });
   const {draft, edit, discard, save} = editor;
-  const obstacle = tried && obstacleOf(editor);
+  const unanswered = editor.verdict.fault === 'unanswered';
+  // On a small phone, that question can be out of sight.
+  const obstacle = tried ? obstacleOf(editor) : unanswered && 'unanswered';
+
+  function submit() {
+    if (unanswered) scroll.current?.scrollTo({y: cityAt.current - MAP_STILL_SHOWN});
+    void save.run();
+  }
 
   const footer = (
     <>
       <Problem text={save.error ?? (obstacle && t(`address.obstacle.${obstacle}`))} />
-      <Button label={t('address.save')} busy={save.busy} onPress={save.run} />
+      <Button label={t('address.save')} busy={save.busy} onPress={submit} />
     </>
   );
 
@@ -57,11 +69,15 @@ export function AddressForm({title, address, saved}: Props) {
       title={title}
       aside={discard && <Link colour="text" label={t('address.reset')} onPress={startOver} />}
       offlineText={t('address.offline')}
+      scrollRef={scroll}
       footer={footer}
     >
       <AddressText editor={editor} tried={tried} />
       <AddressPin editor={editor} />
-      <CityChoice editor={editor} />
+      <CityChoice
+        editor={editor}
+        onLayout={({nativeEvent}) => void (cityAt.current = nativeEvent.layout.y)}
+      />
       <Section title={t('address.notes.title')}>
         <Field
           multiline

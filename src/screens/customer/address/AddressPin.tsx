@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View, type ViewProps} from 'react-native';
 import {
   confirmPin,
   ELSEWHERE,
@@ -68,33 +68,38 @@ export function AddressPin({editor}: {editor: AddressEditor}) {
 }
 
 /** A suggestion to correct or, at the edge of the area, a question that must be answered. */
-export function CityChoice({editor: {verdict, edit}}: {editor: AddressEditor}) {
+export function CityChoice({
+  editor: {verdict, edit},
+  onLayout,
+}: {editor: AddressEditor} & Pick<ViewProps, 'onLayout'>) {
   const {fault, locality, atEdge, cities} = verdict;
   const {t} = useWords();
   if (!atEdge && cities.length < 2) return null;
   const title = t(atEdge ? 'address.city.question' : 'address.city.title');
   return (
-    <Section title={title}>
-      <Caption>{t(atEdge ? 'address.city.edge' : 'address.city.hint')}</Caption>
-      <ChipGroup label={title}>
-        {cities.map(city => (
-          <Chip
-            key={city}
-            label={city}
-            selected={city === locality?.city}
-            onPress={() => city !== locality?.city && edit(nameCity(city))}
-          />
-        ))}
-        {atEdge && (
-          <Chip
-            label={t('address.city.elsewhere')}
-            selected={fault === 'elsewhere'}
-            onPress={() => edit(nameCity(ELSEWHERE))}
-          />
-        )}
-      </ChipGroup>
-      <Problem text={fault === 'elsewhere' && t('refusals.outsideArea')} />
-    </Section>
+    <View onLayout={onLayout}>
+      <Section title={title}>
+        <Caption>{t(atEdge ? 'address.city.edge' : 'address.city.hint')}</Caption>
+        <ChipGroup label={title}>
+          {cities.map(city => (
+            <Chip
+              key={city}
+              label={city}
+              selected={city === locality?.city}
+              onPress={() => city !== locality?.city && edit(nameCity(city))}
+            />
+          ))}
+          {atEdge && (
+            <Chip
+              label={t('address.city.elsewhere')}
+              selected={fault === 'elsewhere'}
+              onPress={() => edit(nameCity(ELSEWHERE))}
+            />
+          )}
+        </ChipGroup>
+        <Problem text={fault === 'elsewhere' && t('refusals.outsideArea')} />
+      </Section>
+    </View>
   );
 }
 

@@ -95,10 +95,12 @@ function Reading({editor, tried}: Props) {
 }
 
 export function AddressText({editor, tried}: Props) {
-  const {draft, search, edit} = editor;
+  const {draft, search, verdict, edit} = editor;
   const {t} = useWords();
+  // A building or a street can be named after a place in the provinces.
+  const outside = t(verdict.locality ? 'address.text.readsOutside' : 'refusals.outsideArea');
   const missing = tried && !draft.text.trim() && t('address.text.missing');
-  const error = search.data?.verdict === 'outside' ? t('refusals.outsideArea') : missing || null;
+  const error = search.data?.verdict === 'outside' ? outside : missing || null;
   return (
     <Column gap={8}>
       <Field

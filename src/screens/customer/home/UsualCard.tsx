@@ -50,7 +50,7 @@ function Usual({source}: {source: Booking}) {
 
 export function UsualCard() {
   const source = useBooking(useUsual().data?.lastBookingId ?? null).data;
-  return source && <Usual source={source} />;
+  return source && <Usual key={source.id} source={source} />;
 }
 
 const useStyles = themed(({colours, shadow}) => ({

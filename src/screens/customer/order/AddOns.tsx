@@ -1,7 +1,8 @@
 import {Fragment} from 'react';
+import type {Service} from '../../../../domain/model/booking';
 import type {AddOn} from '../../../../domain/model/catalogue';
 import {formatPesos} from '../../../../domain/money';
-import {Card, CheckRow, Divider, Section, SwitchRow} from '../../../components';
+import {Card, CheckRow, Divider, joined, Notice, Section, SwitchRow} from '../../../components';
 import {useWords} from '../../../hooks/useWords';
 
 interface Props {
@@ -21,9 +22,7 @@ export function AddOns({addOns, chosen, onChange}: Props) {
             {index > 0 && <Divider />}
             <CheckRow
               title={say(name)}
-              detail={[minutes > 0 && `+${when.length(minutes)}`, say(covers)]
-                .filter(Boolean)
-                .join(' · ')}
+              detail={joined(minutes > 0 && `+${when.length(minutes)}`, say(covers))}
               value={formatPesos(price)}
               checked={chosen.includes(id)}
               onChange={on => onChange(on ? [...chosen, id] : chosen.filter(other => other !== id))}
@@ -33,6 +32,16 @@ export function AddOns({addOns, chosen, onChange}: Props) {
       </Card>
     </Section>
   );
+}
+
+/** Names those of `addOns` that `service` has had to leave out. */
+export function DroppedAddOns({addOns, service}: {addOns: Service['addOns']; service: Service}) {
+  const {t, say} = useWords();
+  const names = addOns
+    .filter(({id}) => !service.addOns.some(kept => kept.id === id))
+    .map(({name}) => say(name))
+    .join(', ');
+  return <Notice tone="warning" text={names && t('rebook.dropped', {names})} />;
 }
 
 interface SameDayProps {

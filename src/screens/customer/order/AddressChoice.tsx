@@ -10,6 +10,7 @@ import {
   ChipGroup,
   Column,
   Drawing,
+  joined,
   Link,
   Loaded,
   PlaceMap,
@@ -53,9 +54,7 @@ export const AddressChoice = memo(function AddressChoice({chosen, onChoose}: Pro
               <Row style={styles.underMap}>
                 <Column grow>
                   <Text kind="strong">{chosen.text}</Text>
-                  <Caption>
-                    {[localityText(chosen), chosen.notes].filter(Boolean).join(' · ')}
-                  </Caption>
+                  <Caption>{joined(localityText(chosen), chosen.notes)}</Caption>
                 </Column>
                 <Link
                   label={t('common.edit')}

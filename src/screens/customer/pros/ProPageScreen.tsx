@@ -20,6 +20,7 @@ import {
   Row,
   Screen,
   Section,
+  ShowMore,
   Text,
 } from '../../../components';
 import {useCatalogue} from '../../../hooks/useCatalogue';
@@ -73,9 +74,7 @@ function ProPage({pro}: {pro: ProCard}) {
                 onPress={() => navigation.navigate('Booking', {bookingId: id})}
               />
             ))}
-            {visits.loadMore && (
-              <Button small look="plain" label={t('common.showMore')} onPress={visits.loadMore} />
-            )}
+            <ShowMore onPress={visits.loadMore} />
             {!blocked && (
               <Button
                 small

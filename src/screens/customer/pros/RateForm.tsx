@@ -27,6 +27,7 @@ import {
 } from '../../../components';
 import type {Progress} from '../../../hooks/useAction';
 import {useNow} from '../../../hooks/useNow';
+import {useRatingDraft} from '../../../hooks/useRating';
 import {useWords} from '../../../hooks/useWords';
 
 interface Props {
@@ -44,13 +45,12 @@ const tagsFor = (stars: number): readonly Verdict['tags'][number][] =>
 export function RateForm({booking, name, earlier, wasFavourite, progress, onSend}: Props) {
   const {t, say, when} = useWords();
   const now = useNow();
-  const [stars, setStars] = useState(earlier?.stars ?? 0);
-  const [picked, setPicked] = useState(earlier?.tags ?? []);
-  const [comment, setComment] = useState(earlier?.comment ?? '');
+  const [{stars, tags: picked, comment}, change] = useRatingDraft(booking.id, earlier);
   const [favourite, setFavourite] = useState(wasFavourite);
   const [tried, setTried] = useState(false);
   const offered = tagsFor(stars);
   const tags = offered.filter(tag => picked.includes(tag));
+  const tagsTitle = t(offered === PRAISE_TAGS ? 'rewards.rate.praise' : 'rewards.rate.complaints');
   const word = STARS.find(star => star === stars);
   const open = canRate(booking, now);
 
@@ -85,7 +85,7 @@ export function RateForm({booking, name, earlier, wasFavourite, progress, onSend
               role="radio"
               aria-checked={star === stars}
               aria-label={t('common.stars', {average: star})}
-              onPress={() => setStars(star)}
+              onPress={() => change({stars: star})}
               style={styles.star}
             >
               <Icon name={star <= stars ? 'star' : 'star-outline'} size={46} colour="star" />
@@ -96,10 +96,8 @@ export function RateForm({booking, name, earlier, wasFavourite, progress, onSend
           {t(word ? `rewards.rate.words.${word}` : 'rewards.rate.tap')}
         </Text>
       </Column>
-      <Section
-        title={t(offered === PRAISE_TAGS ? 'rewards.rate.praise' : 'rewards.rate.complaints')}
-      >
-        <ChipGroup many label={t('rewards.rate.praise')}>
+      <Section title={tagsTitle}>
+        <ChipGroup many label={tagsTitle}>
           {offered.map(tag => (
             <Chip
               many
@@ -107,9 +105,11 @@ export function RateForm({booking, name, earlier, wasFavourite, progress, onSend
               label={t(`common.tags.${tag}`)}
               selected={tags.includes(tag)}
               onPress={() =>
-                setPicked(
-                  tags.includes(tag) ? picked.filter(other => other !== tag) : [...picked, tag],
-                )
+                change({
+                  tags: tags.includes(tag)
+                    ? picked.filter(other => other !== tag)
+                    : [...picked, tag],
+                })
               }
             />
           ))}
@@ -123,7 +123,7 @@ export function RateForm({booking, name, earlier, wasFavourite, progress, onSend
         hint={t('rewards.rate.anonymous')}
         limit={MAX_COMMENT_LENGTH}
         value={comment}
-        onChangeText={setComment}
+        onChangeText={text => change({comment: text})}
       />
       <Card list>
         <CheckRow

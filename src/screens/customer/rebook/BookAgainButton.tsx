@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import type {Booking} from '../../../../domain/model/booking';
 import {Button, type ButtonProps} from '../../../components';
+import {useRebookChanges} from '../../../hooks/useBookAgain';
 import {useWords} from '../../../hooks/useWords';
 import {BookAgainSheet} from './BookAgainSheet';
 
@@ -8,6 +9,7 @@ import {BookAgainSheet} from './BookAgainSheet';
 export function BookAgainButton({source, ...button}: {source: Booking} & Partial<ButtonProps>) {
   const {t} = useWords();
   const [open, setOpen] = useState(false);
+  const changes = useRebookChanges();
   return (
     <>
       <Button
@@ -17,7 +19,7 @@ export function BookAgainButton({source, ...button}: {source: Booking} & Partial
         {...button}
         onPress={() => setOpen(true)}
       />
-      {open && <BookAgainSheet source={source} onClose={() => setOpen(false)} />}
+      {open && <BookAgainSheet source={source} changes={changes} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -3,7 +3,9 @@ import {questionsFor} from '../../../../domain/answers';
 import {canBeAsked} from '../../../../domain/matching';
 import type {Booking} from '../../../../domain/model/booking';
 import {Column, Loaded, ProAvatar, RatingLine, Row, Sheet, Text} from '../../../components';
-import {useBookAgain} from '../../../hooks/useBookAgain';
+import {useAddresses} from '../../../hooks/useAddresses';
+import {useArrivals} from '../../../hooks/useArrivals';
+import {useBookAgain, type RebookChanges} from '../../../hooks/useBookAgain';
 import {useProCard} from '../../../hooks/useProCard';
 import {useWords} from '../../../hooks/useWords';
 import {AddressList} from '../order/AddressChoice';
@@ -14,23 +16,30 @@ import {RebookDetailsSheet} from './RebookDetailsSheet';
 import {RebookFooter, RebookForm, type Page} from './RebookForm';
 import {useRebookWords} from './useRebookWords';
 
-export function BookAgainSheet({source, onClose}: {source: Booking; onClose: () => void}) {
+interface Props {
+  source: Booking;
+  changes: RebookChanges;
+  onClose: () => void;
+}
+
+export function BookAgainSheet({source, changes, onClose}: Props) {
   const {t} = useWords();
   const [page, setPage] = useState<Page | null>(null);
-  const again = useBookAgain(source, onClose);
+  const again = useBookAgain(source, changes, onClose);
   const card = useProCard(source.providerId).data;
   const terms = again.terms.data;
   const {first} = useRebookWords(source, terms);
   const offered = terms?.standing === 'retired' ? undefined : terms;
   const open = offered && canBeAsked(offered.standing) ? offered : undefined;
   const back = () => setPage(null);
+  function choose(addressId: string) {
+    again.change({addressId});
+    back();
+  }
+  useArrivals(useAddresses().data, ({id}) => page === 'address' && choose(id));
 
   if (page === 'details') return <RebookDetailsSheet again={again} onClose={back} />;
   if (page === 'address') {
-    const choose = (addressId: string) => {
-      again.change({addressId});
-      back();
-    };
     return (
       <Sheet title={t('booking.address.title')} onClose={back}>
         <AddressList chosen={again.address} onChoose={choose} />

@@ -32,7 +32,8 @@ export function CannotRebook({again, terms, onPage, onClose}: Props) {
       offered &&
       !questionsFor(offered.category, variantId).some(each => each.health || isRequired(each));
     onClose();
-    navigation.navigate(ready ? 'BookingForm' : 'Service', {categoryId});
+    navigation.navigate('Service', {categoryId});
+    if (ready) navigation.navigate('BookingForm', {categoryId});
   }
 
   return (

@@ -22,7 +22,7 @@ import type {BookAgain} from '../../../hooks/useBookAgain';
 import type {OfferedTerms} from '../../../hooks/useRebookTerms';
 import {useWords} from '../../../hooks/useWords';
 import {useOnline} from '../../../store/connection';
-import {SameDaySwitch} from '../order/AddOns';
+import {DroppedAddOns, SameDaySwitch} from '../order/AddOns';
 import {MethodLine} from '../order/Methods';
 import {SubmitButton} from '../order/SubmitButton';
 import {FreeTimes} from './FreeTimes';
@@ -42,10 +42,8 @@ export function RebookForm({again, terms, onPage}: Props & {onPage: (page: Page)
   const {first: name, priceText} = useRebookWords(source, terms);
   const {scheduledAt, sameDay} = again.orderOn(terms);
   const cheaperToday = priceOf(today, {sameDay}).total < priceOf(service, {sameDay}).total;
-  const dropped = source.service.addOns.filter(
-    ({id}) => again.addOnIds.includes(id) && !terms.addOnIds.includes(id),
-  );
-  const names = (addOns: typeof dropped) => addOns.map(addOn => say(addOn.name)).join(', ');
+  const wanted = source.service.addOns.filter(({id}) => again.addOnIds.includes(id));
+  const addOnNames = service.addOns.map(addOn => say(addOn.name)).join(', ');
   const addressLink = (
     <Link
       label={t(address ? 'common.change' : 'rebook.pick')}
@@ -62,8 +60,7 @@ export function RebookForm({again, terms, onPage}: Props & {onPage: (page: Page)
           <Column grow>
             <Text kind="strong">{say(service.name)}</Text>
             <Row wrap spread gap={4}>
-              {service.addOns.length > 0 && <Caption>{names(service.addOns)}</Caption>}
-
+              {!!addOnNames && <Caption>{addOnNames}</Caption>}
               <Badge
                 tone="success"
                 icon="lock-outline"
@@ -73,10 +70,7 @@ export function RebookForm({again, terms, onPage}: Props & {onPage: (page: Page)
           </Column>
         </Row>
       </Card>
-      <Notice
-        tone="warning"
-        text={dropped.length > 0 && t('rebook.dropped', {names: names(dropped)})}
-      />
+      <DroppedAddOns addOns={wanted} service={service} />
       <Notice
         tone="primary"
         text={cheaperToday && t('rebook.cheaperToday', {price: priceText(today), name})}

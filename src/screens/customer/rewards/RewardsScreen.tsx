@@ -1,6 +1,5 @@
 import {StyleSheet} from 'react-native';
 import {referralPath} from '../../../../domain/links';
-import type {Discount} from '../../../../domain/model/customer';
 import {REFERRAL_DISCOUNT} from '../../../../domain/policy';
 import {
   Avatar,
@@ -12,10 +11,12 @@ import {
   Loaded,
   Screen,
   Section,
+  ShowMore,
   Text,
   useShare,
 } from '../../../components';
 import {useCustomer, useDiscounts, useFriends, useUsedDiscounts} from '../../../hooks/useCustomer';
+import {mapLoading, together} from '../../../hooks/useLive';
 import {useWords} from '../../../hooks/useWords';
 import type {RouteProps} from '../../../navigation/routes';
 import {platform} from '../../../platform/current';
@@ -25,35 +26,37 @@ import {LoyaltyCard} from './LoyaltyCard';
 function Discounts() {
   const {t} = useWords();
   const used = useUsedDiscounts();
-  const all: Discount[] = [...(useDiscounts().data ?? []), ...(used.data ?? [])];
+  const discounts = mapLoading(together(useDiscounts(), used), lists => lists.flat());
   return (
     <Section title={t('rewards.discounts')}>
-      <Card list>
-        {all.length === 0 && (
-          <ListRow
-            light
-            icon="ticket-percent-outline"
-            tone="muted"
-            title={t('rewards.noDiscounts')}
-          />
+      <Loaded from={discounts} rows={1}>
+        {all => (
+          <Card list>
+            {all.length === 0 && (
+              <ListRow
+                light
+                icon="ticket-percent-outline"
+                tone="muted"
+                title={t('rewards.noDiscounts')}
+              />
+            )}
+            {all.map(({id, kind, amount, status}) => {
+              const tone = status === 'available' ? 'success' : 'muted';
+              return (
+                <ListRow
+                  key={id + status}
+                  icon="ticket-percent-outline"
+                  tone={tone}
+                  title={t('rewards.off', {amount})}
+                  detail={t(`rewards.kind.${kind}`)}
+                  trailing={<Badge tone={tone} label={t(`rewards.status.${status}`)} />}
+                />
+              );
+            })}
+            <ShowMore onPress={used.loadMore} />
+          </Card>
         )}
-        {all.map(({id, kind, amount, status}) => {
-          const tone = status === 'available' ? 'success' : 'muted';
-          return (
-            <ListRow
-              key={id + status}
-              icon="ticket-percent-outline"
-              tone={tone}
-              title={t('rewards.off', {amount})}
-              detail={t(`rewards.kind.${kind}`)}
-              trailing={<Badge tone={tone} label={t(`rewards.status.${status}`)} />}
-            />
-          );
-        })}
-        {used.loadMore && (
-          <Button small look="plain" label={t('common.showMore')} onPress={used.loadMore} />
-        )}
-      </Card>
+      </Loaded>
     </Section>
   );
 }
@@ -77,7 +80,7 @@ function Friends() {
             />
           );
         })}
-        {loadMore && <Button small look="plain" label={t('common.showMore')} onPress={loadMore} />}
+        <ShowMore onPress={loadMore} />
       </Card>
     </Section>
   );

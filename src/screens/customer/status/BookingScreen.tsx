@@ -15,7 +15,7 @@ import {usePaymentCheck} from '../../../hooks/useCheckout';
 import {useNow} from '../../../hooks/useNow';
 import {useWords} from '../../../hooks/useWords';
 import type {RouteProps} from '../../../navigation/routes';
-import {ContactButtons} from '../../common/chat/ContactButtons';
+import {ContactButtons, EarlierChat} from '../../common/chat/ContactButtons';
 import {ProHeading} from '../pros/ProHeading';
 import {Celebration} from '../rewards/Celebration';
 import {Changes} from './Changes';
@@ -72,6 +72,14 @@ function Status({booking}: {booking: Booking}) {
       )}
       <DoorCard booking={booking} />
       <Progress booking={booking} />
+      {Lead === Matching && (
+        <Card>
+          <ContactButtons booking={booking} />
+        </Card>
+      )}
+      {booking.formerProIds.map(proId => (
+        <EarlierChat key={proId} bookingId={booking.id} proId={proId} />
+      ))}
       <Changes booking={booking} />
       <PrepareCard booking={booking} />
       <VisitCard booking={booking} />

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {chosenTerms, type Terms} from '../../../../domain/lifecycle/terms';
+import {chosenTerms, stillOffered, type Terms} from '../../../../domain/lifecycle/terms';
 import type {Booking} from '../../../../domain/model/booking';
 import type {Category} from '../../../../domain/model/catalogue';
 import {BOOKING_DAYS} from '../../../../domain/policy';
@@ -12,6 +12,7 @@ import {usePaying} from '../../../hooks/useCheckout';
 import {mapLoading} from '../../../hooks/useLive';
 import {useNow} from '../../../hooks/useNow';
 import {useWords} from '../../../hooks/useWords';
+import {DroppedAddOns} from '../order/AddOns';
 import {MethodLine} from '../order/Methods';
 import {FreeTimes} from '../rebook/FreeTimes';
 import {useProName} from './Headline';
@@ -39,12 +40,7 @@ export function useTotalText() {
 /** The times to choose from: that pro's, or those at which any pro is free. */
 function useFreeTimes({booking, category, way}: Props, now: number) {
   const {id: bookingId, service, gender} = booking;
-  const order = {
-    categoryId: category.id,
-    variantId: service.variantId,
-    addOnIds: service.addOns.map(({id}) => id),
-    gender,
-  };
+  const order = {categoryId: category.id, ...stillOffered(category, service), gender};
   const anyone = useAnswer(
     'bookings',
     'takenSlots',
@@ -142,6 +138,7 @@ export function ChoiceSheet(props: Props) {
             )}
             <Fact kind="total" label={t('booking.total')} value={totalText(terms)} />
           </Card>
+          <DroppedAddOns addOns={booking.service.addOns} service={terms.service} />
           <Notice
             bare
             tone="success"

@@ -1,7 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
+import {answersFrom} from '../../../../domain/answers';
 import type {Booking} from '../../../../domain/model/booking';
 import {canRate} from '../../../../domain/ratings';
 import {Button, IconDisc, Row} from '../../../components';
+import {chooseAddress} from '../../../hooks/useAddresses';
+import {useVisit} from '../../../hooks/useBookings';
 import {saveDraft} from '../../../hooks/useDraft';
 import {useNow} from '../../../hooks/useNow';
 import {useWords} from '../../../hooks/useWords';
@@ -30,10 +33,18 @@ export function EndActions({booking}: {booking: Booking}) {
   const now = useNow();
   const name = useProName(booking);
   const {categoryId, variantId, addOns} = booking.service;
+  const visit = useVisit(booking).data;
   const rated = booking.ratedAt !== null;
 
   function bookAfresh() {
-    saveDraft(categoryId, {variantId, addOnIds: addOns.map(({id}) => id)});
+    saveDraft(categoryId, {
+      variantId,
+      addOnIds: addOns.map(({id}) => id),
+      sameDay: booking.sameDay,
+      answers: answersFrom(visit?.answers ?? []),
+      notes: visit?.notes ?? '',
+    });
+    if (visit) chooseAddress(visit.address.id);
     navigation.navigate('Service', {categoryId});
   }
 

@@ -1,7 +1,6 @@
 import {fitsPhase} from '../../../../domain/lifecycle/transitions';
 import {stepsOf, type Step} from '../../../../domain/lifecycle/progress';
 import type {Booking} from '../../../../domain/model/booking';
-import {dayOf} from '../../../../domain/time';
 import {Card, Timeline} from '../../../components';
 import {useNow} from '../../../hooks/useNow';
 import {useWords} from '../../../hooks/useWords';
@@ -30,8 +29,6 @@ export function Progress({booking}: {booking: Booking}) {
     if (step.state === 'done') return booking.sanitisedAfter ? t('status.step.sanitised') : null;
     return booking.returnBy ? t('booking.backBy', {time: when.dayAndTime(booking.returnBy)}) : null;
   }
-  const timeOf = (at: number) =>
-    dayOf(at) === dayOf(now) ? when.time(at) : `${when.date(dayOf(at))}, ${when.time(at)}`;
 
   return (
     <Card>
@@ -39,7 +36,7 @@ export function Progress({booking}: {booking: Booking}) {
         items={steps.map(step => ({
           label: labelOf(step),
           detail: detailOf(step),
-          time: step.at ? timeOf(step.at) : null,
+          time: step.at ? when.stamp(step.at, now) : null,
           state: step.state,
         }))}
       />

@@ -1,12 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import type {Earning} from '../../../../domain/model/earnings';
+import {jobCount, type Earning} from '../../../../domain/model/earnings';
 import {formatPesos} from '../../../../domain/money';
-import {jobCount, weeksOf, type Week} from '../../../../domain/pro/weeks';
+import {weeksOf, type Week} from '../../../../domain/pro/weeks';
 import {dayOf, type Day} from '../../../../domain/time';
 import {
   ArtTile,
-  Button,
   Caption,
   Card,
   Column,
@@ -18,6 +17,7 @@ import {
   Row,
   Screen,
   Section,
+  ShowMore,
   Text,
   Touchable,
 } from '../../../components';
@@ -119,19 +119,12 @@ export function EarningsScreen() {
                       <ListRow
                         key={week.week}
                         title={weekName(words, week)}
-                        detail={`${formatPesos(week.total)} · ${t('pro.jobCount', {count: jobCount(week)})}`}
+                        detail={`${formatPesos(week.total)} · ${t('pro.jobCount', {count: jobCount(week.earnings)})}`}
                         trailing={<PayBadge week={week} />}
                         onPress={() => show(week)}
                       />
                     ))}
-                    {payouts.loadMore && (
-                      <Button
-                        small
-                        look="plain"
-                        label={t('common.showMore')}
-                        onPress={payouts.loadMore}
-                      />
-                    )}
+                    <ShowMore onPress={payouts.loadMore} />
                   </Card>
                 </Section>
               )}

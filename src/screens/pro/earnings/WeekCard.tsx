@@ -1,8 +1,19 @@
 import {StyleSheet} from 'react-native';
 import {formatPesos} from '../../../../domain/money';
-import {dailyTotals, jobCount, payDay, type Week} from '../../../../domain/pro/weeks';
+import {jobCount} from '../../../../domain/model/earnings';
+import {dailyTotals, payDay, type Week} from '../../../../domain/pro/weeks';
 import {addDays, dayOf} from '../../../../domain/time';
-import {Badge, Caption, Card, Column, IconButton, Notice, Row, Text} from '../../../components';
+import {
+  Badge,
+  Caption,
+  Card,
+  Column,
+  IconButton,
+  joined,
+  Notice,
+  Row,
+  Text,
+} from '../../../components';
 import {BarChart} from '../../../components/BarChart';
 import {useNow} from '../../../hooks/useNow';
 import {useWords, type Words} from '../../../hooks/useWords';
@@ -64,7 +75,7 @@ export function WeekCard({week, earlier, later, onTurn}: Props) {
           {formatPesos(week.total)}
         </Text>
         <Caption align="center">
-          {[t('pro.jobCount', {count: jobCount(week)}), due].filter(Boolean).join(' · ')}
+          {joined(t('pro.jobCount', {count: jobCount(week.earnings)}), due)}
         </Caption>
       </Column>
       <BarChart label={t('pro.earnings.byDay')} bars={bars} />

@@ -79,6 +79,7 @@ export function JobScreen({route, navigation}: RouteProps<'Booking'>) {
   if (job.data) return <Job key={job.data.id} job={job.data} toJobs={toJobs} />;
   return (
     <Screen title={t('pro.job.title')} offlineText={t('pro.offline.saved')}>
+      {job.data === null && <HelpAnswers bookingId={route.params.bookingId} />}
       <Loaded from={job}>
         {() => (
           <EmptyState

@@ -5,6 +5,7 @@ import {
   Caption,
   Card,
   Column,
+  joined,
   Loaded,
   Notice,
   PlaceMap,
@@ -32,7 +33,7 @@ function Directions({job, address}: {job: Booking; address: Address}) {
         <Text kind="strong" selectable>
           {addressText(address)}
         </Text>
-        <Caption>{[job.customerName, notes].filter(Boolean).join(' · ')}</Caption>
+        <Caption>{joined(job.customerName, notes)}</Caption>
       </Column>
       {job.open && (
         <>

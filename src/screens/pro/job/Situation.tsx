@@ -1,4 +1,5 @@
 import {phaseOf} from '../../../../domain/lifecycle/phase';
+import {holdsThings} from '../../../../domain/lifecycle/progress';
 import type {Booking} from '../../../../domain/model/booking';
 import {Caption, Card, Column, Icon, Row, Text, toneOf, type IconName} from '../../../components';
 import {useJobVisit} from '../../../hooks/usePro';
@@ -52,6 +53,10 @@ export function Situation({job}: {job: Booking}) {
     payout,
   };
   const cause = cancellation && t(`pro.cancelledBy.${cancellation.cause}`);
+  const body =
+    cause && holdsThings(job)
+      ? t('pro.situation.cancelled.collected', {cause})
+      : t(`pro.situation.${phase}.body`, {...facts, cause});
   return (
     <Card outlined tone={tone} gap={8} aria-live="polite">
       <Row>
@@ -60,7 +65,7 @@ export function Situation({job}: {job: Booking}) {
           <Text kind="strong" colour={tone} role="heading" aria-level={2}>
             {t(`pro.situation.${phase}.title`)}
           </Text>
-          <Caption colour="text">{t(`pro.situation.${phase}.body`, {...facts, cause})}</Caption>
+          <Caption colour="text">{body}</Caption>
         </Column>
       </Row>
       {phase === 'arrived' && <DoorCode job={job} />}

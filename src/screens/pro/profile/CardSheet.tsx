@@ -11,12 +11,12 @@ import {
   fits,
   PhotoPickerSheet,
   Row,
+  SaveButton,
   Sheet,
 } from '../../../components';
 import {useCall} from '../../../hooks/useAction';
 import {useUser} from '../../../hooks/useUser';
 import {useWords} from '../../../hooks/useWords';
-import {SaveButton} from '../SaveButton';
 import type {EditorProps} from './useProfileEditors';
 
 /** The photo and names that customers see. */

@@ -1,12 +1,11 @@
 import {useState} from 'react';
 import type {Point} from '../../../../domain/model/address';
-import {Loaded, Screen, showToast, Text} from '../../../components';
+import {Loaded, SaveButton, Screen, showToast, Text} from '../../../components';
 import {PinPicker} from '../../../components/map/PinPicker';
 import {mapLoading} from '../../../hooks/useLive';
 import {useOwnProvider, useSaveSettings} from '../../../hooks/usePro';
 import {useWords} from '../../../hooks/useWords';
 import type {RouteProps} from '../../../navigation/routes';
-import {SaveButton} from '../SaveButton';
 
 /** A pro may live outside the service area, so any pin will do. */
 export function HomePinScreen({navigation}: RouteProps<'MyHomePin'>) {

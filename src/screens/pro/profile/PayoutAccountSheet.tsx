@@ -2,11 +2,10 @@ import {useState} from 'react';
 import {payoutAccountSchema, type PayoutAccount} from '../../../../domain/model/provider';
 import {MAX_NAME_LENGTH} from '../../../../domain/policy';
 import {readPayoutAccount, type AccountField} from '../../../../domain/pro/payoutAccount';
-import {Chip, ChipGroup, Field, Notice, Sheet} from '../../../components';
+import {Chip, ChipGroup, Field, Notice, SaveButton, Sheet} from '../../../components';
 import {useSaveSettings} from '../../../hooks/usePro';
 import {useUser} from '../../../hooks/useUser';
 import {useWords} from '../../../hooks/useWords';
-import {SaveButton} from '../SaveButton';
 import type {EditorProps} from './useProfileEditors';
 
 const KINDS = payoutAccountSchema.shape.kind.options;

@@ -23,6 +23,7 @@ import {useWords} from '../../../hooks/useWords';
 import {platform} from '../../../platform/current';
 import {setPreferences, usePreferences} from '../../../store/preferences';
 import {HealthWarning} from '../HealthWarning';
+import {Availability} from '../jobs/Availability';
 import {useProfileEditors} from './useProfileEditors';
 
 const HEALTH_TONES = {
@@ -152,6 +153,7 @@ export function ProfileScreen() {
         {pro => (
           <>
             <OwnDetails pro={pro} />
+            <Availability pro={pro} />
             <Credentials pro={pro} />
           </>
         )}

@@ -1,11 +1,11 @@
 import {Fragment, type ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {kmBetween} from '../../../../domain/matching';
+import {kmBetween} from '../../../../domain/geo/distance';
 import {formatPesos} from '../../../../domain/money';
 import {payoutOfStops, type Stop} from '../../../../domain/pro/agenda';
 import {spanOf} from '../../../../domain/slots';
 import {dayOf, MINUTE, type Day} from '../../../../domain/time';
-import {Caption, Column, Notice, Row, Section, Text} from '../../../components';
+import {Caption, Column, joined, Notice, Row, Section, Text} from '../../../components';
 import {useJobVisit} from '../../../hooks/usePro';
 import {useWords} from '../../../hooks/useWords';
 import {StopCard} from '../StopCard';
@@ -72,9 +72,7 @@ export function DayPlan({day, stops}: {day: Day; stops: Stop[]}) {
           role="heading"
           aria-level={2}
         >{`${when.weekday(day)}, ${when.date(day)}`}</Text>
-        <Caption>
-          {[t('pro.jobCount', {count: stops.length}), pay].filter(Boolean).join(' · ')}
-        </Caption>
+        <Caption>{joined(t('pro.jobCount', {count: stops.length}), pay)}</Caption>
       </Row>
       {visits.map((stop, place) => {
         const previous = visits[place - 1];

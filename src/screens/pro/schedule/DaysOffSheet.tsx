@@ -1,10 +1,9 @@
 import {useState} from 'react';
 import type {Provider} from '../../../../domain/model/provider';
 import {daysFrom, type Day} from '../../../../domain/time';
-import {Calendar, Sheet} from '../../../components';
+import {Calendar, SaveButton, Sheet} from '../../../components';
 import {useSaveSettings} from '../../../hooks/usePro';
 import {useWords} from '../../../hooks/useWords';
-import {SaveButton} from '../SaveButton';
 import {JobsStay} from './JobsStay';
 
 /** As many as a pro's record holds, which reaches past the days that are open for booking. */

@@ -2,10 +2,9 @@ import {useState} from 'react';
 import type {Provider, Shift} from '../../../../domain/model/provider';
 import {SLOT_MINUTES} from '../../../../domain/policy';
 import {DAY, MINUTE, weekdayOf, type Day} from '../../../../domain/time';
-import {CheckRow, Chip, ChipGroup, Section, Sheet, Strip} from '../../../components';
+import {CheckRow, Chip, ChipGroup, SaveButton, Section, Sheet, Strip} from '../../../components';
 import {useSaveSettings} from '../../../hooks/usePro';
 import {useWords} from '../../../hooks/useWords';
-import {SaveButton} from '../SaveButton';
 import {JobsStay} from './JobsStay';
 
 const MIDNIGHT = DAY / MINUTE;

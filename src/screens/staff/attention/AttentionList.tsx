@@ -3,12 +3,12 @@ import type {CaseGroup} from '../../../../domain/console/cases';
 import type {Case} from '../../../../domain/model/operations';
 import {formatPesos} from '../../../../domain/money';
 import {HOUR, MINUTE} from '../../../../domain/time';
-import {ArtTile, Badge, EmptyState, List} from '../../../components';
-import {useCaseCount, useOpenCases} from '../../../hooks/useConsole';
+import {ArtTile, Badge, Column, EmptyState, joined, List, Notice} from '../../../components';
+import {useCaseCount, useFreshAnswer, useOpenCases} from '../../../hooks/useConsole';
 import {useNow} from '../../../hooks/useNow';
 import {useWords, type Words} from '../../../hooks/useWords';
 import {Choice} from '../shell/controls';
-import {Item, joined} from '../shell/Item';
+import {Item} from '../shell/Item';
 import {Pane} from '../shell/Pane';
 import {caseTone} from './CaseCard';
 
@@ -48,6 +48,7 @@ export function AttentionList() {
     money: useCaseCount('money'),
     other: useCaseCount('other'),
   };
+  const failing = useFreshAnswer('failingWork', {}, useNow(5 * MINUTE)).data;
   const nameOf = (each: CaseGroup) =>
     `${t(`staff.attention.groups.${each}`)} ${counts[each]}`.trim();
 
@@ -56,13 +57,19 @@ export function AttentionList() {
       <List
         from={useOpenCases(group)}
         header={
-          <Choice
-            label={t('staff.show')}
-            options={GROUPS}
-            chosen={group}
-            nameOf={nameOf}
-            onChoose={setGroup}
-          />
+          <Column gap={12}>
+            <Choice
+              label={t('staff.show')}
+              options={GROUPS}
+              chosen={group}
+              nameOf={nameOf}
+              onChoose={setGroup}
+            />
+            <Notice
+              tone="warning"
+              text={!!failing && t('staff.attention.failing', {count: failing})}
+            />
+          </Column>
         }
         empty={
           <EmptyState

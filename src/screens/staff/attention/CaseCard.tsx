@@ -4,13 +4,12 @@ import {canBeClosed} from '../../../../domain/console/cases';
 import type {CaseKind} from '../../../../domain/model/caseKinds';
 import type {Case} from '../../../../domain/model/operations';
 import {MAX_HELP_LENGTH} from '../../../../domain/policy';
-import {Caption, Card, Column, Row, showToast, Text, Thumbnail} from '../../../components';
+import {Caption, Card, Column, joined, Row, showToast, Text, Thumbnail} from '../../../components';
 import {useCall} from '../../../hooks/useAction';
 import {useNames} from '../../../hooks/useConsole';
 import {useWords} from '../../../hooks/useWords';
 import type {Tone} from '../../../theme';
 import {AskingButton} from '../shell/controls';
-import {joined} from '../shell/Item';
 
 const TONES: Partial<Record<CaseKind, Tone>> = {
   report: 'danger',

@@ -12,6 +12,7 @@ import {
   Chip,
   Column,
   EmptyState,
+  joined,
   List,
   Loaded,
   PhaseBadge,
@@ -27,7 +28,7 @@ import {useNow} from '../../../hooks/useNow';
 import {useWords} from '../../../hooks/useWords';
 import {bookingFilter} from '../../../store/console';
 import {Search} from '../shell/controls';
-import {Item, joined} from '../shell/Item';
+import {Item} from '../shell/Item';
 import {Filters, Pane} from '../shell/Pane';
 import {DaySheet} from './DaySheet';
 
@@ -68,7 +69,7 @@ function Bookings({filter, match}: {filter: BookingFilter; match: BookingMatch |
           detail={joined(
             booking.code,
             when.dayAndTime(booking.scheduledAt, now),
-            booking.customerName,
+            booking.customerName || booking.locality.city,
           )}
           badge={<PhaseBadge booking={booking} />}
         />

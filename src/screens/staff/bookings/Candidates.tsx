@@ -6,11 +6,13 @@ import type {Booking} from '../../../../domain/model/booking';
 import {
   Badge,
   Column,
+  joined,
   Loaded,
   Notice,
   ProAvatar,
   RatingLine,
   Row,
+  ShowMore,
   showToast,
   Text,
 } from '../../../components';
@@ -18,8 +20,7 @@ import {useCall} from '../../../hooks/useAction';
 import {useFreshAnswer} from '../../../hooks/useConsole';
 import {useWords} from '../../../hooks/useWords';
 import {ActionRow} from '../shell/ActionRow';
-import {AskingButton, ShowMore} from '../shell/controls';
-import {joined} from '../shell/Item';
+import {AskingButton} from '../shell/controls';
 import {Part} from '../shell/Pane';
 
 /** Of those who can take it, and again of those who can't. */

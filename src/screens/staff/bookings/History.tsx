@@ -1,15 +1,14 @@
 import {historyOf, type HistoryEntry} from '../../../../domain/console/history';
 import type {Booking, Withdrawal} from '../../../../domain/model/booking';
-import type {Offer} from '../../../../domain/model/offer';
+import type {PastOffer} from '../../../../domain/model/offer';
 import type {Payment} from '../../../../domain/model/payment';
-import {dayOf} from '../../../../domain/time';
 import {Timeline} from '../../../components';
 import {useNames} from '../../../hooks/useConsole';
 import {useWords} from '../../../hooks/useWords';
 
 interface Props {
   booking: Booking;
-  offers: Offer[];
+  offers: PastOffer[];
   withdrawals: Withdrawal[];
   payments: Payment[];
   now: number;
@@ -37,10 +36,7 @@ export function History({booking, offers, withdrawals, payments, now}: Props) {
       items={entries.map((entry, index) => ({
         label: labelOf(entry),
         detail: entry.reason,
-        time:
-          dayOf(entry.at) === dayOf(now)
-            ? when.time(entry.at)
-            : `${when.date(dayOf(entry.at))}, ${when.time(entry.at)}`,
+        time: when.stamp(entry.at, now),
         state: booking.open && index === entries.length - 1 ? 'current' : 'done',
       }))}
     />

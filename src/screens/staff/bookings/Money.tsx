@@ -9,6 +9,7 @@ import {
   Column,
   Divider,
   Fact,
+  joined,
   ListRow,
   Notice,
   Problem,
@@ -18,7 +19,6 @@ import {
 import {useCall} from '../../../hooks/useAction';
 import {useWords} from '../../../hooks/useWords';
 import {Bill} from '../../common/Bill';
-import {joined} from '../shell/Item';
 import {Part} from '../shell/Pane';
 import {ByHand} from './ByHand';
 import {RefundButton} from './Settlement';

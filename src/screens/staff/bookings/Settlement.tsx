@@ -1,11 +1,12 @@
 /** Cancelling, completing and refunding: each takes a reason, and sets what the pro earns. */
 import {useState} from 'react';
 import {pesosText} from '../../../../domain/console/figures';
+import {holdsThings} from '../../../../domain/lifecycle/progress';
 import type {Booking} from '../../../../domain/model/booking';
 import type {Payment} from '../../../../domain/model/payment';
 import {parsePesos} from '../../../../domain/money';
 import {highestPayout} from '../../../../domain/pricing';
-import {PesoField, showToast} from '../../../components';
+import {Notice, PesoField, showToast} from '../../../components';
 import {useCall, useRequestId} from '../../../hooks/useAction';
 import {useWords} from '../../../hooks/useWords';
 import {AskingButton} from '../shell/controls';
@@ -88,6 +89,10 @@ export function EndButton({
       progress={end}
       onConfirm={send}
     >
+      <Notice
+        tone="warning"
+        text={cancels && holdsThings(booking) && t('staff.cancelBooking.collected')}
+      />
       {booking.providerId !== null && payout.field}
     </AskingButton>
   );

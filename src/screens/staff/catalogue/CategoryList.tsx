@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {lowestPrice} from '../../../../domain/pricing';
-import {ArtTile, Badge, Button, EmptyState, List} from '../../../components';
+import {ArtTile, Badge, Button, EmptyState, joined, List} from '../../../components';
 import {useCatalogue} from '../../../hooks/useCatalogue';
 import {NEW_CATEGORY} from '../../../hooks/useCategoryDraft';
 import {useWords} from '../../../hooks/useWords';
 import {categoryDrafts} from '../../../store/console';
-import {Item, joined} from '../shell/Item';
+import {Item} from '../shell/Item';
 import {Pane} from '../shell/Pane';
 
 function CategoryBadge({id, active}: {id: string; active: boolean}) {

@@ -1,9 +1,8 @@
 import {CATEGORY_PARTS} from '../../../../domain/console/categoryChecks';
 import {EVERY_VARIANT, idsIn, type Form} from '../../../../domain/console/categoryForm';
 import {artSchema} from '../../../../domain/model/catalogue';
-import {Button, Card, Fact, Sheet, Text} from '../../../components';
+import {Button, Card, Fact, joined, Sheet, Text} from '../../../components';
 import {useWords, type Words} from '../../../hooks/useWords';
-import {joined} from '../shell/Item';
 import {labelOf, useEditing} from './fields';
 import {partName} from './PartList';
 

@@ -1,9 +1,8 @@
 import {EVERY_VARIANT, idsIn, partIds} from '../../../../domain/console/categoryForm';
 import {formatPesos, parsePesos} from '../../../../domain/money';
-import {CheckRow, SwitchRow} from '../../../components';
+import {CheckRow, joined, SwitchRow} from '../../../components';
 import {useWords} from '../../../hooks/useWords';
 import {Choice, Choices} from '../shell/controls';
-import {joined} from '../shell/Item';
 import {
   FieldProblem,
   Labelled,

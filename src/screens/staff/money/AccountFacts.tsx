@@ -1,8 +1,7 @@
 import {accountProvider} from '../../../../domain/console/payouts';
 import type {PayoutAccount} from '../../../../domain/model/provider';
-import {Caption, Column, IconDisc, Notice, Row, Text} from '../../../components';
+import {Caption, Column, IconDisc, joined, Notice, Row, Text} from '../../../components';
 import {useWords} from '../../../hooks/useWords';
-import {joined} from '../shell/Item';
 import {Part} from '../shell/Pane';
 
 /** Where a pro's money goes, ready to copy. */

@@ -1,6 +1,6 @@
 import {use, useState} from 'react';
-import {jobCount, weekHasEnded} from '../../../../domain/console/payouts';
-import {payoutSchema, type Payout} from '../../../../domain/model/earnings';
+import {weekHasEnded} from '../../../../domain/console/payouts';
+import {jobCount, payoutSchema, type Payout} from '../../../../domain/model/earnings';
 import {formatPesos} from '../../../../domain/money';
 import {addDays, dayOf, weekOf, type Day} from '../../../../domain/time';
 import {
@@ -9,6 +9,7 @@ import {
   Card,
   Column,
   EmptyState,
+  joined,
   Link,
   List,
   Loaded,
@@ -29,7 +30,7 @@ import {useNow} from '../../../hooks/useNow';
 import {useWords} from '../../../hooks/useWords';
 import {platform} from '../../../platform/current';
 import {Stepper} from '../shell/controls';
-import {Item, joined, OpenRoute} from '../shell/Item';
+import {Item, OpenRoute} from '../shell/Item';
 import {Filters, Pane} from '../shell/Pane';
 import {PayoutBadge, weekText} from './PayoutPane';
 

@@ -12,6 +12,7 @@ import {
   Column,
   Divider,
   Fact,
+  joined,
   ListRow,
   Loaded,
   Notice,
@@ -25,7 +26,6 @@ import {useNow} from '../../../hooks/useNow';
 import {useWords, type Words} from '../../../hooks/useWords';
 import type {RouteProps} from '../../../navigation/routes';
 import {AskingButton} from '../shell/controls';
-import {joined} from '../shell/Item';
 import {Pane, Part, WhenFound} from '../shell/Pane';
 import {AccountFacts} from './AccountFacts';
 

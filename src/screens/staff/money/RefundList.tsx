@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import {refundTotal} from '../../../../domain/lifecycle/gateway';
 import type {Payment, RefundStatus} from '../../../../domain/model/payment';
-import {EmptyState, IconDisc, List} from '../../../components';
+import {EmptyState, IconDisc, joined, List} from '../../../components';
 import {useRefunds} from '../../../hooks/useConsole';
 import {useNow} from '../../../hooks/useNow';
 import {useWords} from '../../../hooks/useWords';
 import {RefundBadge} from '../bookings/Money';
 import {Choice} from '../shell/controls';
-import {Item, joined} from '../shell/Item';
+import {Item} from '../shell/Item';
 import {Pane} from '../shell/Pane';
 
 const STATUSES: RefundStatus[] = ['failed', 'pending', 'done'];

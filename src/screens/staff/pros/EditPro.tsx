@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {readHealthDate} from '../../../../domain/console/healthDate';
 import type {Provider} from '../../../../domain/model/provider';
 import {attempt, Refusal} from '../../../../domain/refusal';
-import {Button, Field, Link, Problem, Sheet, showToast} from '../../../components';
+import {Field, Link, SaveButton, Sheet, showToast} from '../../../components';
 import {useCall} from '../../../hooks/useAction';
 import {useWords} from '../../../hooks/useWords';
 import {WorkFields, type Work} from './WorkFields';
@@ -29,12 +29,7 @@ export function EditProLink({pro, now}: {pro: Provider; now: number}) {
     if (!(date instanceof Refusal)) void save.run({providerId: pro.id, ...edits});
   }
 
-  const footer = (
-    <>
-      <Problem text={save.error} />
-      <Button label={t('common.save')} busy={save.busy} onPress={submit} />
-    </>
-  );
+  const footer = <SaveButton progress={save} onPress={submit} />;
 
   return (
     <>

@@ -1,13 +1,13 @@
 import {proFilterSchema, type ProFilter} from '../../../../domain/console/filters';
 import type {Provider} from '../../../../domain/model/provider';
-import {Card, EmptyState, List, ProAvatar} from '../../../components';
+import {Card, EmptyState, joined, List, ProAvatar} from '../../../components';
 import {useCategoryNames, useFoundPros, useInvitations, usePros} from '../../../hooks/useConsole';
 import type {Loading} from '../../../hooks/useLive';
 import {useNow} from '../../../hooks/useNow';
 import {useWords} from '../../../hooks/useWords';
 import {proFilter} from '../../../store/console';
 import {Choice, Search} from '../shell/controls';
-import {Item, joined} from '../shell/Item';
+import {Item} from '../shell/Item';
 import {Filters, Pane} from '../shell/Pane';
 import {InvitationRow, InviteButton} from './Invitations';
 import {StandingBadge} from './StandingBadge';
@@ -28,7 +28,7 @@ function NoPros({among}: {among: Standing | 'found'}) {
 }
 
 function Pros({from, among}: {from: Loading<Provider[]>; among: Standing | 'found'}) {
-  const {t} = useWords();
+  const {t, when} = useWords();
   const now = useNow();
   const namesOf = useCategoryNames();
   return (
@@ -38,7 +38,11 @@ function Pros({from, among}: {from: Loading<Provider[]>; among: Standing | 'foun
           to={['StaffPro', {providerId: pro.id}]}
           picture={<ProAvatar id={pro.id} name={pro.name} />}
           title={joined(pro.name || t('staff.unnamed'), pro.businessName)}
-          detail={namesOf(pro.categoryIds)}
+          detail={joined(
+            pro.healthCheckExpiresAt &&
+              t('staff.health.until', {date: when.dateWithYear(pro.healthCheckExpiresAt)}),
+            namesOf(pro.categoryIds),
+          )}
           badge={<StandingBadge pro={pro} now={now} />}
         />
       )}

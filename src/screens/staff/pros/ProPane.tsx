@@ -7,16 +7,18 @@ import {
   Avatar,
   Button,
   Caption,
+  Column,
   Fact,
+  joined,
   ListRow,
   Loaded,
   Notice,
   Problem,
   RatingLine,
   Row,
+  ShowMore,
   showToast,
   Thumbnail,
-  Column,
 } from '../../../components';
 import {useCall} from '../../../hooks/useAction';
 import {useCategoryNames, useJobsOf, useRecord} from '../../../hooks/useConsole';
@@ -24,8 +26,7 @@ import {useNow} from '../../../hooks/useNow';
 import {useWords} from '../../../hooks/useWords';
 import type {RouteProps} from '../../../navigation/routes';
 import {AccountFacts} from '../money/AccountFacts';
-import {AskingButton, ShowMore} from '../shell/controls';
-import {joined} from '../shell/Item';
+import {AskingButton} from '../shell/controls';
 import {Pane, Part, WhenFound} from '../shell/Pane';
 import {contactsOf} from '../shell/Person';
 import {EditProLink} from './EditPro';

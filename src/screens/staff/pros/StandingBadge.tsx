@@ -1,7 +1,6 @@
 import {healthValid} from '../../../../domain/matching';
 import type {Provider} from '../../../../domain/model/provider';
-import {HEALTH_WARNING_DAYS} from '../../../../domain/policy';
-import {DAY} from '../../../../domain/time';
+import {healthState} from '../../../../domain/pro/readiness';
 import {Badge} from '../../../components';
 import {useWords} from '../../../hooks/useWords';
 
@@ -10,7 +9,7 @@ interface Props {
   now: number;
 }
 
-const healthLasts = ({pro, now}: Props) => healthValid(pro, now + HEALTH_WARNING_DAYS * DAY);
+const healthLasts = ({pro, now}: Props) => healthState(pro, now) === 'valid';
 
 export function HealthBadge({pro, now}: Props) {
   const {t, when} = useWords();

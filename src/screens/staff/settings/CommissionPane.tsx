@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {MAX_COMMISSION, parseCommission} from '../../../../domain/console/figures';
 import {formatPesos} from '../../../../domain/money';
 import {payoutOf} from '../../../../domain/pricing';
-import {Button, Fact, Field, Loaded, Notice, Problem, showToast, Text} from '../../../components';
+import {Fact, Field, Loaded, Notice, SaveButton, showToast, Text} from '../../../components';
 import {useCall} from '../../../hooks/useAction';
 import {useCommission} from '../../../hooks/useConsole';
 import {useWords} from '../../../hooks/useWords';
@@ -28,12 +28,7 @@ export function CommissionPane() {
     if (percent !== null) void save.run({commissionPercent: percent});
   }
 
-  const footer = stored.data !== undefined && (
-    <>
-      <Problem text={save.error} />
-      <Button label={t('common.save')} busy={save.busy} onPress={submit} />
-    </>
-  );
+  const footer = stored.data !== undefined && <SaveButton progress={save} onPress={submit} />;
 
   return (
     <Pane title={t('staff.settings.Commission.title')} footer={footer}>

@@ -1,12 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {loggedSchema, type Logged} from '../../../../domain/console/log';
 import type {LogEntry} from '../../../../domain/model/operations';
-import {EmptyState, List, ListRow, type IconName} from '../../../components';
+import {EmptyState, joined, List, ListRow, type IconName} from '../../../components';
 import {useCategoryNames, useLog, useNames} from '../../../hooks/useConsole';
 import {useNow} from '../../../hooks/useNow';
 import {useWords} from '../../../hooks/useWords';
 import {weekText} from '../money/PayoutPane';
-import {joined} from '../shell/Item';
 import {Pane} from '../shell/Pane';
 
 const ICONS: Record<Logged['action'], IconName> = {

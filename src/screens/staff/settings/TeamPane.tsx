@@ -1,12 +1,12 @@
 import type {User} from '../../../../domain/model/user';
-import {Column, Loaded, Notice, showToast} from '../../../components';
+import {Column, Loaded, Notice, ShowMore, showToast} from '../../../components';
 import {useCall} from '../../../hooks/useAction';
 import {nameOfUser, useInvitations, useStaff} from '../../../hooks/useConsole';
 import {together} from '../../../hooks/useLive';
 import {useUser} from '../../../hooks/useUser';
 import {useWords} from '../../../hooks/useWords';
 import {InvitationRow, InviteButton} from '../pros/Invitations';
-import {AskingButton, ShowMore} from '../shell/controls';
+import {AskingButton} from '../shell/controls';
 import {Pane, Part} from '../shell/Pane';
 import {Person} from '../shell/Person';
 

@@ -17,9 +17,6 @@ interface Props {
   badge?: ReactNode;
 }
 
-export const joined = (...parts: (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
-
 /** A row of a section's list, which opens its record beside the list or over it. */
 export function Item({to: [name, params], picture, title, detail, badge}: Props) {
   const navigation = useNavigation();

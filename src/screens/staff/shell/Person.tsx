@@ -1,11 +1,10 @@
 import type {ReactNode} from 'react';
 import {contactText} from '../../../../domain/model/contact';
 import type {User} from '../../../../domain/model/user';
-import {Avatar, Caption, Text} from '../../../components';
+import {Avatar, Caption, joined, Text} from '../../../components';
 import {nameOfUser} from '../../../hooks/useConsole';
 import {useWords} from '../../../hooks/useWords';
 import {ActionRow} from './ActionRow';
-import {joined} from './Item';
 
 export const contactsOf = ({phone, email}: User): string =>
   joined(phone && contactText(phone), email);

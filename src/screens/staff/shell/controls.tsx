@@ -5,6 +5,7 @@ import {
   Button,
   Chip,
   ChipGroup,
+  Column,
   ConfirmSheet,
   Field,
   IconButton,
@@ -136,9 +137,11 @@ export function Stepper({label, value, onEarlier, onLater}: StepperProps) {
         disabled={!onEarlier}
         onPress={() => onEarlier && onEarlier()}
       />
-      <Text grow kind="strong" align="center" aria-live="polite">
-        {value}
-      </Text>
+      <Column grow aria-live="polite">
+        <Text kind="strong" align="center">
+          {value}
+        </Text>
+      </Column>
       <IconButton
         bare
         icon="chevron-right"
@@ -148,11 +151,6 @@ export function Stepper({label, value, onEarlier, onLater}: StepperProps) {
       />
     </Row>
   );
-}
-
-export function ShowMore({onPress}: {onPress: (() => void) | null}) {
-  const {t} = useWords();
-  return onPress && <Button small look="plain" label={t('common.showMore')} onPress={onPress} />;
 }
 
 interface AskingProps extends Pick<

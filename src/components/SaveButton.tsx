@@ -1,6 +1,7 @@
-import {Button, Problem} from '../../components';
-import type {Progress} from '../../hooks/useAction';
-import {useWords} from '../../hooks/useWords';
+import type {Progress} from '../hooks/useAction';
+import {useWords} from '../hooks/useWords';
+import {Button} from './Button';
+import {Problem} from './Notice';
 
 interface Props {
   progress: Progress;
