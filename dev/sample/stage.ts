@@ -15,7 +15,9 @@ export function createStage(app: App, {ports, ledger, pageUrl}: StandIns, presen
     ...{ledger, clock, pageUrl},
     deliver: ({body, headers}): Promise<void> => server.webhook(Buffer.from(body), headers),
   });
-  const server = createServer(app, {clock, payments: gateway.service, webUrl: ports.webUrl});
+  // Texts from the past would only clutter the dev panel's inbox.
+  const sms = {send: async () => {}};
+  const server = createServer(app, {clock, sms, payments: gateway.service, webUrl: ports.webUrl});
 
   return {
     ...{server, present, setClock},

@@ -14,9 +14,10 @@ async function press(...names) {
 }
 
 /** Pays on Review & Pay, and has the pro accept and arrive. */
-async function payAndArrive(world, total) {
+async function payAndArrive(world, total, ...onOffer) {
   await bea.press(`Pay ${total} with GCash`);
   const id = await onGateway(bea);
+  for (const words of onOffer) await liza.sees(words);
   await acceptOffer(liza);
   await world.clock.set((await world.booking(id)).scheduledAt);
   await takeSteps(liza, 'setOff', 'arrive');
@@ -35,8 +36,7 @@ test('cleaning today is same-day, with its surcharge, and the offer names the pe
   await expect(bea.control('Fri, 8 Jan')).toBeChecked();
   await pickTime(bea, 'Fri, 8 Jan', '1:00 PM');
   await bea.sees(/^Same-day surcharge\s*₱200.00$/);
-  await payAndArrive(world, '₱1,200.00');
-  expect(await world.offersTo('liza')).toMatchObject([{notes: [{en: 'Has a cat'}]}]);
+  await payAndArrive(world, '₱1,200.00', 'Has a cat');
   await completes('₱1,200.00');
   await bea.sees('PPE on, tools sanitised');
   await bea.sees('Tools sanitised again');

@@ -113,11 +113,11 @@ scene('a pro who is suspended with an offer open', async ({world, open, shoot}) 
     tess.call('staff', 'suspendPro', {providerId: 'liza', reason: 'A report is being checked'});
   await page.route(/\/bookings$/, route => suspend().then(() => route.continue()));
   await page.press(t('pro.offer.accept'));
-  await page.sees(t('pro.offer.ineligible'));
+  await page.sees(t('refusals.offerExpired'));
   await page.sees(t('pro.availability.suspended.why'));
   await shoot(page, 'pro-offer-lost');
   await page.goto(`/booking/${bookingId}`);
-  await page.press(t('common.close'));
   await page.sees(t('pro.step.onHold'));
+  await page.sees(t('chat.closed.onHold'));
   await shoot(page, 'pro-job-on-hold');
 });

@@ -12,6 +12,16 @@ export async function unmatched(world, customer, wishes = {}) {
   return id;
 }
 
+/** Leaves a refunded payment as if the gateway had failed, where the gateway can't be made to. */
+export async function failRefund(world, bookingId) {
+  const [payment] = await world.payments(bookingId);
+  await world.db.doc(paths.payment(payment.id)).update({
+    ...{status: 'authorised', refundStatus: 'failed'},
+    refunds: payment.refunds.map(refund => ({...refund, status: 'failed'})),
+  });
+  return payment;
+}
+
 /** A category as its editor sends it, after `change` has had its way with it. */
 export async function editOf(world, id, change = _category => {}) {
   const {questions: _questions, ...category} = await world.get(paths.category(id));

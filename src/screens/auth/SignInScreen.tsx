@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {contactKindSchema, type ContactKind} from '../../../domain/model/contact';
 import {
@@ -70,6 +70,12 @@ export function SignInScreen({navigation}: RouteProps<'SignIn'>) {
   const forms = {phone: usePhoneForm(), email: useEmailForm(!!ways?.mail)};
   const form = ways && forms[ways.sms ? kind : 'email'];
 
+  const scroll = useRef<ScrollView>(null);
+  const formAt = useRef(0);
+  useEffect(() => {
+    if (form?.refused) scroll.current?.scrollTo({y: formAt.current, animated: false});
+  }, [form?.refused]);
+
   // A phone may have closed the app while its owner was reading the code.
   useEffect(() => {
     if (navigation.isFocused() && awaitsCode()) navigation.navigate('Code');
@@ -78,12 +84,17 @@ export function SignInScreen({navigation}: RouteProps<'SignIn'>) {
   return (
     <Page>
       <ScrollView
+        ref={scroll}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.page}
       >
         <Hero />
-        <Column gap={12} style={styles.form}>
+        <Column
+          gap={12}
+          style={styles.form}
+          onLayout={({nativeEvent}) => void (formAt.current = nativeEvent.layout.y)}
+        >
           <Text kind="heading" role="heading" aria-level={2}>
             {t('auth.title')}
           </Text>

@@ -12,6 +12,8 @@ import {refusalOf, Unanswered} from './Unanswered';
 interface Form {
   fields: ReactNode;
   footer: ReactNode;
+  /** A field has an error beside it. */
+  refused: boolean;
 }
 
 function useSendCode(contact: Contact, reset = false) {
@@ -32,6 +34,7 @@ export function usePhoneForm(): Form {
     send.clear();
   }
   return {
+    refused: !!send.refusal,
     fields: (
       <ContactField
         hideLabel
@@ -137,5 +140,5 @@ export function useEmailForm(canMail: boolean): Form {
       </Column>
     </>
   );
-  return {fields, footer};
+  return {fields, footer, refused: !!failed.refusal};
 }

@@ -3,7 +3,7 @@ import {useRef, useState} from 'react';
 import type {ScrollView} from 'react-native';
 import type {Address} from '../../../../domain/model/address';
 import {MAX_ADDRESS_LENGTH, MAX_LABEL_LENGTH, MAX_REASON_LENGTH} from '../../../../domain/policy';
-import {Button, Field, fits, Link, Problem, Screen, Section} from '../../../components';
+import {Button, Field, fits, Link, Notice, Problem, Screen, Section} from '../../../components';
 import {useAddressDraft, type AddressEditor} from '../../../hooks/useAddressDraft';
 import {useWords} from '../../../hooks/useWords';
 import {AddressPin, CityChoice} from './AddressPin';
@@ -44,8 +44,7 @@ export function AddressForm({title, address, saved}: Props) {
   });
   const {draft, edit, discard, save} = editor;
   const unanswered = editor.verdict.fault === 'unanswered';
-  // On a small phone, that question can be out of sight.
-  const obstacle = tried ? obstacleOf(editor) : unanswered && 'unanswered';
+  const obstacle = tried && obstacleOf(editor);
 
   function submit() {
     if (unanswered) scroll.current?.scrollTo({y: cityAt.current - MAP_STILL_SHOWN});
@@ -54,6 +53,7 @@ export function AddressForm({title, address, saved}: Props) {
 
   const footer = (
     <>
+      <Notice bare text={unanswered && !tried && t('address.obstacle.unanswered')} />
       <Problem text={save.error ?? (obstacle && t(`address.obstacle.${obstacle}`))} />
       <Button label={t('address.save')} busy={save.busy} onPress={submit} />
     </>

@@ -28,7 +28,7 @@ function NoPros({among}: {among: Standing | 'found'}) {
 }
 
 function Pros({from, among}: {from: Loading<Provider[]>; among: Standing | 'found'}) {
-  const {t, when} = useWords();
+  const {t} = useWords();
   const now = useNow();
   const namesOf = useCategoryNames();
   return (
@@ -38,11 +38,7 @@ function Pros({from, among}: {from: Loading<Provider[]>; among: Standing | 'foun
           to={['StaffPro', {providerId: pro.id}]}
           picture={<ProAvatar id={pro.id} name={pro.name} />}
           title={joined(pro.name || t('staff.unnamed'), pro.businessName)}
-          detail={joined(
-            pro.healthCheckExpiresAt &&
-              t('staff.health.until', {date: when.dateWithYear(pro.healthCheckExpiresAt)}),
-            namesOf(pro.categoryIds),
-          )}
+          detail={namesOf(pro.categoryIds)}
           badge={<StandingBadge pro={pro} now={now} />}
         />
       )}

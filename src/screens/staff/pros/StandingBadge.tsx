@@ -1,7 +1,6 @@
-import {healthValid} from '../../../../domain/matching';
 import type {Provider} from '../../../../domain/model/provider';
 import {healthState} from '../../../../domain/pro/readiness';
-import {Badge} from '../../../components';
+import {Badge, Row} from '../../../components';
 import {useWords} from '../../../hooks/useWords';
 
 interface Props {
@@ -9,19 +8,19 @@ interface Props {
   now: number;
 }
 
-const healthLasts = ({pro, now}: Props) => healthState(pro, now) === 'valid';
+const HEALTH_LOOKS = {
+  valid: ['success', 'expires'],
+  ending: ['warning', 'expires'],
+  lapsed: ['danger', 'expired'],
+} as const;
 
 export function HealthBadge({pro, now}: Props) {
   const {t, when} = useWords();
-  if (!pro.healthCheckExpiresAt)
-    return <Badge tone="danger" label={t('staff.obstacles.healthLapsed')} />;
-  if (healthLasts({pro, now})) return <Badge tone="success" label={t('common.healthValid')} />;
-  const date = when.date(pro.healthCheckExpiresAt);
-  return healthValid(pro, now) ? (
-    <Badge tone="warning" label={t('staff.health.expires', {date})} />
-  ) : (
-    <Badge tone="danger" label={t('staff.health.expired', {date})} />
-  );
+  const state = healthState(pro, now);
+  if (state === 'missing') return <Badge tone="danger" label={t('staff.obstacles.healthLapsed')} />;
+  const [tone, words] = HEALTH_LOOKS[state];
+  const date = when.date(pro.healthCheckExpiresAt ?? '');
+  return <Badge tone={tone} label={t(`staff.health.${words}`, {date})} />;
 }
 
 export function VerificationBadge({pro}: Pick<Props, 'pro'>) {
@@ -34,10 +33,9 @@ export function VerificationBadge({pro}: Pick<Props, 'pro'>) {
   );
 }
 
-/** Whichever of the two matters more. */
-export const StandingBadge = (props: Props) =>
-  props.pro.verified && !healthLasts(props) ? (
-    <HealthBadge {...props} />
-  ) : (
-    <VerificationBadge pro={props.pro} />
-  );
+export const StandingBadge = ({pro, now}: Props) => (
+  <Row wrap gap={4}>
+    <VerificationBadge pro={pro} />
+    {pro.verified && <HealthBadge pro={pro} now={now} />}
+  </Row>
+);
