@@ -1,4 +1,4 @@
-/** The production entry. A payment or SMS adapter is handed in here. */
+/** The production entry. A payment or SMS adapter joins its ports in settings.ts. */
 import {onInit, setGlobalOptions} from 'firebase-functions';
 import {createBackend} from './backend';
 import type {Ports} from './core/ports';

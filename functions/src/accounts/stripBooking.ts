@@ -1,4 +1,5 @@
 /** Takes a person out of one booking. Its amounts, times and states stay, for the books. */
+import type {Query} from 'firebase-admin/firestore';
 import {nextDeadline} from '../../../domain/lifecycle/deadlines';
 import type {Booking} from '../../../domain/model/booking';
 import type {Payout} from '../../../domain/model/earnings';
@@ -7,6 +8,13 @@ import {paths} from '../../../domain/paths';
 import {dayOf, weekOf} from '../../../domain/time';
 import type {Context} from '../core/context';
 import {transact, type Unit} from '../core/store';
+
+/** Locks the documents and not the query, which would hold up the bookings stripped beside this one. */
+async function loadFound<T>({records, load}: Unit, query: Query): Promise<T[]> {
+  const found = (await query.select().get()).docs.map(({ref}) => ref.path);
+  await load(...found);
+  return found.map(path => records.get<T>(path));
+}
 
 /** A missing reason means something of its own, such as a refund that nobody had to ask for. */
 function blankReasons(...holders: ({reason?: unknown} | null)[]): void {
@@ -24,11 +32,11 @@ async function blankRating({records, load}: Unit, bookingId: string): Promise<vo
 
 /** Whatever anyone wrote about a job can name either of its two sides. */
 async function blankFreeText({db}: Context, unit: Unit, booking: Booking): Promise<void> {
-  const {records, load, loadQuery} = unit;
+  const {records, load} = unit;
   const {id, providerId} = booking;
   const payments = booking.paymentIds.map(paths.payment);
   const [log] = await Promise.all([
-    loadQuery<LogEntry>(db.collection('staffLog').where('details.bookingId', '==', id)),
+    loadFound<LogEntry>(unit, db.collection('staffLog').where('details.bookingId', '==', id)),
     load(paths.rating(id), ...payments),
   ]);
   blankReasons(booking.quote, booking.cancellation);
@@ -39,7 +47,8 @@ async function blankFreeText({db}: Context, unit: Unit, booking: Booking): Promi
   // Only staff give a reason for an earning.
   if (log.length === 0) return;
   const since = weekOf(dayOf(booking.createdAt));
-  const weeks = await loadQuery<Payout>(
+  const weeks = await loadFound<Payout>(
+    unit,
     db
       .collection('payouts')
       .where('providerId', '==', providerId)
@@ -78,7 +87,7 @@ export async function stripBooking(context: Context, id: string, userId: string)
   const {db} = context;
   const stripped = await transact(context, async unit => {
     const [cases] = await Promise.all([
-      unit.loadQuery<Case>(db.collection('cases').where('bookingId', '==', id)),
+      loadFound<Case>(unit, db.collection('cases').where('bookingId', '==', id)),
       unit.load(paths.booking(id)),
     ]);
     const booking = unit.records.get(paths.booking(id));

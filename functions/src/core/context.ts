@@ -4,6 +4,7 @@ import type * as z from 'zod';
 import type {Action, OutputOf} from '../../../domain/api/action';
 import type {User} from '../../../domain/model/user';
 import type {Task, Work} from '../../../domain/model/work';
+import type {Records} from '../../../domain/records';
 import type {RankingPage} from '../matching/ranking';
 import type {Ports} from './ports';
 import type {TakeTurn} from './turns';
@@ -21,7 +22,7 @@ export interface Context {
   tasks: {[K in Task['kind']]: TaskHandler<K>};
   takeTurn: TakeTurn<RankingPage>;
   /** Told when a transaction has committed, before its outside work begins. */
-  onCommit?: () => void;
+  onCommit?: (records: Records) => void;
   now: number;
 }
 

@@ -48,7 +48,7 @@ export interface Unit {
  */
 export async function transact<T>(context: Context, body: (unit: Unit) => Promise<T>): Promise<T> {
   const {db, now} = context;
-  const {result, owed} = await db.runTransaction(async transaction => {
+  const {result, written} = await db.runTransaction(async transaction => {
     const records = new Records(now, random);
     const value = await body({
       records,
@@ -65,9 +65,9 @@ export async function transact<T>(context: Context, body: (unit: Unit) => Promis
       else if (write.type === 'set') transaction.set(ref, write.data);
       else transaction.update(ref, write.data);
     }
-    return {result: value, owed: records.owed};
+    return {result: value, written: records};
   });
-  context.onCommit?.();
-  await Promise.all(owed.map(work => doWork(context, work)));
+  context.onCommit?.(written);
+  await Promise.all(written.owed.map(work => doWork(context, work)));
   return result;
 }

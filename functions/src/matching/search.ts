@@ -2,8 +2,8 @@ import {jobOf, obstaclesOf, ranked, type Job} from '../../../domain/matching';
 import type {Booking} from '../../../domain/model/booking';
 import type {Provider} from '../../../domain/model/provider';
 import {paths} from '../../../domain/paths';
+import type {Records} from '../../../domain/records';
 import {Refusal} from '../../../domain/refusal';
-import {spanOf} from '../../../domain/slots';
 import {commitTimer} from '../bookings/lifecycle';
 import type {Context} from '../core/context';
 import {read, readAll} from '../core/store';
@@ -46,13 +46,14 @@ const tryOffer = (context: Context, booking: Booking, providerId: string) =>
 /** It keeps the shared pages true for the searches behind it. */
 async function offerDownTheRanking(context: Context, booking: Booking, turn: Turn<RankingPage>) {
   for await (const pro of candidates(context, booking, turn.shared)) {
-    const onCommit = () => {
-      pro.holds[booking.id] = spanOf(booking.scheduledAt, booking.service);
+    const path = paths.provider(pro.id);
+    const onCommit = (records: Records) => {
+      Object.assign(pro, records.find(path));
       turn.end();
     };
     const offered = await tryOffer({...context, onCommit}, booking, pro.id);
     if (offered) return offered;
-    Object.assign(pro, await read(context, paths.provider(pro.id)));
+    Object.assign(pro, await read(context, path));
   }
   return null;
 }

@@ -24,7 +24,8 @@ export const closeCase = (context: UserContext, {caseId, answer}: Input<'staff',
         notify(records, raisedBy, 'helpAnswered', records.get(paths.booking(bookingId)));
       }
     } else {
-      records.schedule({kind: 'reviewCase', caseId}, caseId).dueAt = records.now + CASE_RESPITE;
+      const review = records.schedule({kind: 'reviewCase', caseId}, `review-${caseId}`);
+      review.dueAt = records.now + CASE_RESPITE;
     }
     return {kind, bookingId, code};
   });
