@@ -8,5 +8,6 @@ const folder = join(__dirname, 'released');
 test.each(readdirSync(folder))("the documents in %s open whole with today's models", file => {
   const documents = Object.entries(JSON.parse(readFileSync(join(folder, file), 'utf8')));
   expect(documents.length).toBeGreaterThan(20);
-  for (const [path, stored] of documents) expect(modelOf(path).parse(stored)).toMatchObject(stored);
+  // Equal, since the product doesn't parse them: a schema's default would fill in nothing there.
+  for (const [path, stored] of documents) expect(modelOf(path).parse(stored)).toEqual(stored);
 });
