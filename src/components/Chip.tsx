@@ -1,4 +1,4 @@
-import {Children, type ReactNode} from 'react';
+import {createContext, use, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {RADIUS, TARGET, themed} from '../theme';
 import {Icon, type IconName} from './Icon';
@@ -20,9 +20,12 @@ interface Props extends TouchableProps {
   grow?: boolean;
 }
 
+const Columns = createContext<number | undefined>(undefined);
+
 export const Chip = memoControl('onPress', function Chip(props: Props) {
   const {label, above, below, icon, selected, many, struck, grow, style, ...rest} = props;
   const styles = useStyles();
+  const columns = use(Columns);
   const dimmed = !selected && (struck || rest.disabled);
   const colour = selected ? 'primary' : dimmed ? 'muted' : 'text';
   const small = (text?: string) =>
@@ -31,7 +34,7 @@ export const Chip = memoControl('onPress', function Chip(props: Props) {
         {text}
       </Text>
     );
-  return (
+  const chip = (
     <Touchable
       {...(selected !== undefined && {role: many ? 'checkbox' : 'radio', 'aria-checked': selected})}
       {...rest}
@@ -58,6 +61,8 @@ export const Chip = memoControl('onPress', function Chip(props: Props) {
       {small(below)}
     </Touchable>
   );
+  if (!columns) return chip;
+  return <View style={[styles.cell, {width: `${100 / columns - 0.01}%`}]}>{chip}</View>;
 });
 
 interface GroupProps {
@@ -79,15 +84,7 @@ export function ChipGroup({label, many, columns, children}: GroupProps) {
       gap={columns ? 0 : 8}
       style={!!columns && styles.grid}
     >
-      {columns
-        ? Children.map(
-            children,
-            chip =>
-              chip && (
-                <View style={[styles.cell, {width: `${100 / columns - 0.01}%`}]}>{chip}</View>
-              ),
-          )
-        : children}
+      <Columns value={columns}>{children}</Columns>
     </Row>
   );
 }

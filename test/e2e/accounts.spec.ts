@@ -181,3 +181,22 @@ test('the web address for deletion leads there after sign-in, and waits for an o
   await seesHome(page);
   expect((await userNamed(world, 'Bea Again')).id).not.toBe('bea');
 });
+
+test("the browser's Back asks before it drops a changed profile, and Save leaves without asking", async ({
+  world,
+  open,
+}) => {
+  await world.customer();
+  const page = await open('bea');
+  await page.press('Account');
+  await page.press(/Bea Santos/);
+  await page.field('Full name').fill('Bea Reyes');
+  await page.goBack();
+  await page.sees('Leave without saving?');
+  await page.press('Not now');
+  await expect(page).toHaveURL(/account\/profile$/);
+  await page.press('Save');
+  await page.sees('Sign out');
+  await page.sees('Bea Reyes');
+  await expect(page).toHaveURL(/account$/);
+});

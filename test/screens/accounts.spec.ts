@@ -88,3 +88,12 @@ scene('past bookings of people who have left', async ({world, open, shoot}) => {
   await view('bea', beas, 'booking-pro-left');
   await view('tess', anas, 'console-both-left');
 });
+
+scene('leaving a changed profile', async ({world, open, shoot}) => {
+  await world.customer();
+  const page = await open('bea', {path: 'account/profile'});
+  await page.field(page.t('auth.name')).fill('Bea Reyes');
+  await page.press(page.t('common.back'));
+  await page.sees(page.t('common.unsaved.title'));
+  await shoot(page, 'profile-unsaved');
+});

@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {contactKindSchema, type ContactKind} from '../../../domain/model/contact';
 import {
@@ -25,6 +25,7 @@ import {GUTTER} from '../../theme';
 import {ReferralField} from './fields';
 import {Hero} from './Hero';
 import {Unanswered} from './Unanswered';
+import {useFormInView} from './useFormInView';
 import {useEmailForm, usePhoneForm} from './useSignInForms';
 
 function KindChoice({kind, onChange}: {kind: ContactKind; onChange: (kind: ContactKind) => void}) {
@@ -70,11 +71,7 @@ export function SignInScreen({navigation}: RouteProps<'SignIn'>) {
   const forms = {phone: usePhoneForm(), email: useEmailForm(!!ways?.mail)};
   const form = ways && forms[ways.sms ? kind : 'email'];
 
-  const scroll = useRef<ScrollView>(null);
-  const formAt = useRef(0);
-  useEffect(() => {
-    if (form?.refused) scroll.current?.scrollTo({y: formAt.current, animated: false});
-  }, [form?.refused]);
+  const {scroll, onFormLayout} = useFormInView(!!form?.refused);
 
   // A phone may have closed the app while its owner was reading the code.
   useEffect(() => {
@@ -90,11 +87,7 @@ export function SignInScreen({navigation}: RouteProps<'SignIn'>) {
         contentContainerStyle={styles.page}
       >
         <Hero />
-        <Column
-          gap={12}
-          style={styles.form}
-          onLayout={({nativeEvent}) => void (formAt.current = nativeEvent.layout.y)}
-        >
+        <Column gap={12} style={styles.form} onLayout={onFormLayout}>
           <Text kind="heading" role="heading" aria-level={2}>
             {t('auth.title')}
           </Text>

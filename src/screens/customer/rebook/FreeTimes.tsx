@@ -1,4 +1,4 @@
-import {minuteOfDay, dayOf} from '../../../../domain/time';
+import {dayOf, midnightBefore, minuteOfDay, startOf} from '../../../../domain/time';
 import {Chip, DayStrip, Strip} from '../../../components';
 import {useWords} from '../../../hooks/useWords';
 
@@ -13,21 +13,31 @@ interface Props {
 export function FreeTimes({free, chosen, now, onPick}: Props) {
   const {t, when} = useWords();
   const anchor = chosen ?? free[0] ?? now;
-  const startsOn = (day: string) => free.filter(start => dayOf(start) === day);
+  const startsAfter = (midnight: number) =>
+    free.filter(start => midnightBefore(start) === midnight);
   const apart = (start: number) => Math.abs(minuteOfDay(start) - minuteOfDay(anchor));
   /** Another day keeps the hour, or comes as near to it as it can. */
   const pickDay = (day: string) =>
-    onPick(startsOn(day).reduce((best, start) => (apart(start) < apart(best) ? start : best)));
+    onPick(
+      startsAfter(startOf(day)).reduce((best, start) =>
+        apart(start) < apart(best) ? start : best,
+      ),
+    );
 
   return (
     <>
       <DayStrip
-        days={[...new Set(free.map(dayOf))]}
+        days={[...new Set(free.map(midnightBefore))].map(dayOf)}
         chosen={dayOf(anchor)}
         now={now}
         onPick={pickDay}
       />
-      <Strip label={t('booking.time')} items={startsOn(dayOf(anchor))} chosen={chosen} width={100}>
+      <Strip
+        label={t('booking.time')}
+        items={startsAfter(midnightBefore(anchor))}
+        chosen={chosen}
+        width={100}
+      >
         {start => (
           <Chip
             grow
