@@ -39,7 +39,8 @@ export function ProHeading({providerId, name, more, aside}: Props) {
   const {t} = useWords();
   const navigation = useNavigation();
   const card = useProCard(providerId).data;
-  const shown = card?.name ?? (name || (card === null ? t('common.formerUser') : ''));
+  const hasLeft = name === '' || card === null;
+  const shown = card?.name ?? (name || (hasLeft ? t('common.formerUser') : ''));
   return (
     <Row gap={4}>
       <Touchable onPress={() => navigation.navigate('ProPage', {providerId})} style={styles.link}>
