@@ -1,17 +1,35 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
+import {memo, useCallback, useDeferredValue, useState} from 'react';
 import {MAX_NOTES_LENGTH} from '../../../../domain/policy';
 import {bookableDays} from '../../../../domain/slots';
 import {dayOf} from '../../../../domain/time';
-import {Caption, Field, Notice, Problem, ScreenBody, Section} from '../../../components';
+import {Field, Notice, Problem, ScreenBody, Section} from '../../../components';
 import {chooseAddress} from '../../../hooks/useAddresses';
+import type {Order} from '../../../hooks/useDraft';
 import {useOrderCheck} from '../../../hooks/useOrderCheck';
 import {useSteady} from '../../../hooks/useSteady';
 import {useWords} from '../../../hooks/useWords';
 import type {RouteProps} from '../../../navigation/routes';
 import {AddressChoice} from './AddressChoice';
 import {OrderStep, PriceFooter, type StepProps} from './OrderStep';
-import {DayPicker, SlotGrid} from './TimePicker';
+import {DayPicker, Times} from './TimePicker';
+
+const Notes = memo(function Notes({notes, edit}: {notes: string; edit: Order['edit']}) {
+  const {t} = useWords();
+  return (
+    <Section title={t('booking.notes')}>
+      <Field
+        multiline
+        hideLabel
+        label={t('booking.notes')}
+        placeholder={t('booking.notesExample')}
+        limit={MAX_NOTES_LENGTH}
+        value={notes}
+        onChangeText={text => edit({notes: text})}
+      />
+    </Section>
+  );
+});
 
 function BookingForm({order}: StepProps) {
   const {category, service, draft, now, edit} = order;
@@ -28,9 +46,12 @@ function BookingForm({order}: StepProps) {
   const day =
     days.find(each => each === draft.day && !isOff(each)) ?? days.find(suits) ?? dayOf(now);
   const slots = slotsOf(day);
+  // The tapped day lights up first, and its times follow.
+  const shownSlots = useDeferredValue(slots);
   const start = slots.find(slot => slot === draft.scheduledAt) ?? null;
 
   const pickDay = useSteady((picked: string) => edit({day: picked, scheduledAt: null}));
+  const pickTime = useSteady((scheduledAt: number) => edit({day: dayOf(scheduledAt), scheduledAt}));
   const chooseAnother = useSteady((addressId: string) => {
     chooseAddress(addressId);
     edit({});
@@ -62,30 +83,14 @@ function BookingForm({order}: StepProps) {
           text={t('booking.sameDay.today', {surcharge: service.sameDaySurcharge})}
         />
       )}
-      <Section
+      <Times
         title={t(category.returnHours ? 'booking.pickUpTime' : 'booking.time')}
-        aside={<Caption>{t('booking.manilaTime')}</Caption>}
-      >
-        <SlotGrid
-          slots={slots}
-          taken={taken}
-          chosen={start}
-          onPick={scheduledAt => edit({day, scheduledAt})}
-        />
-        <Notice text={slots.length === 0 && t('booking.noSlots')} />
-        <Notice bare text={slots.some(slot => taken?.includes(slot)) && t('booking.struck')} />
-      </Section>
-      <Section title={t('booking.notes')}>
-        <Field
-          multiline
-          hideLabel
-          label={t('booking.notes')}
-          placeholder={t('booking.notesExample')}
-          limit={MAX_NOTES_LENGTH}
-          value={draft.notes}
-          onChangeText={notes => edit({notes})}
-        />
-      </Section>
+        slots={shownSlots}
+        taken={taken}
+        chosen={start}
+        onPick={pickTime}
+      />
+      <Notes notes={draft.notes} edit={edit} />
     </ScreenBody>
   );
 }

@@ -9,6 +9,7 @@ import {
   Column,
   DayStrip,
   Link,
+  Notice,
   Section,
   Sheet,
 } from '../../../components';
@@ -53,7 +54,7 @@ interface SlotProps {
 }
 
 /** A day's starts by morning, afternoon and evening. A struck one can still be asked for. */
-export const SlotGrid = memo(function SlotGrid({slots, taken, chosen, onPick}: SlotProps) {
+function SlotGrid({slots, taken, chosen, onPick}: SlotProps) {
   const {t, when} = useWords();
   const columns = useColumns()(3);
   return DAY_PARTS.map(part => {
@@ -83,4 +84,16 @@ export const SlotGrid = memo(function SlotGrid({slots, taken, chosen, onPick}: S
       )
     );
   });
+}
+
+export const Times = memo(function Times({title, ...grid}: SlotProps & {title: string}) {
+  const {t} = useWords();
+  const {slots, taken} = grid;
+  return (
+    <Section title={title} aside={<Caption>{t('booking.manilaTime')}</Caption>}>
+      <SlotGrid {...grid} />
+      <Notice text={slots.length === 0 && t('booking.noSlots')} />
+      <Notice bare text={slots.some(slot => taken?.includes(slot)) && t('booking.struck')} />
+    </Section>
+  );
 });
