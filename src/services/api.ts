@@ -3,7 +3,7 @@ import type {ActionName, Input, Output, RefusalCode, Reply, Subject} from '../..
 import {Refusal, type RefusalParams} from '../../domain/refusal';
 import {SECOND} from '../../domain/time';
 import {platform} from '../platform/current';
-import {syncClock} from './clock';
+import {clockTicket, syncClock} from './clock';
 
 /** How long anything waits for the server. A phone with no load left still looks connected. */
 export const TIMEOUT = 25 * SECOND;
@@ -18,9 +18,10 @@ export async function call<S extends Subject, A extends ActionName<S>>(
   const callable = httpsCallable<unknown, Reply<Output<S, A>>>(functions, subject, {
     timeout: TIMEOUT,
   });
+  const ticket = clockTicket();
   try {
     const {data} = await callable({action, input});
-    syncClock(data.now);
+    syncClock(data.now, ticket);
     return data.result;
   } catch (error) {
     if (!(error instanceof FunctionsError && error.details)) throw error;
@@ -29,7 +30,7 @@ export async function call<S extends Subject, A extends ActionName<S>>(
       params: RefusalParams;
       now: number;
     };
-    syncClock(now);
+    syncClock(now, ticket);
     throw new Refusal(code, params);
   }
 }
